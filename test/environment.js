@@ -43,10 +43,22 @@ function initializeSqlite(context) {
   return context.sqlite3InitModule({ wasmBinary });
 }
 
+// Playwright and PDF.js need built-ins that the tests' context lacks. They load
+// on first use because few tests print.
+const pdfTools = {
+  printPdf: html => require('../dev/preview/printPdf').printPdf(html),
+  async extractPageTexts(pdfBytes) {
+    const { extractText } = await import('unpdf');
+    const { text } = await extractText(new Uint8Array(pdfBytes));
+    return text;
+  },
+};
+
 module.exports = class HermesLikeEnvironment extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
     this.global.sqlite3 = await initializeSqlite(this.getVmContext());
+    this.global.pdfTools = pdfTools;
     for (const propertyPath of BUILT_INS_MISSING_ON_HERMES) {
       deleteProperty(this.global, propertyPath);
     }

@@ -1,8 +1,10 @@
+let lastRevision = 0;
+
 /** A growable byte array with the operations of a random-access file. */
 export class MemoryFile {
   private buffer = new Uint8Array(0);
   private byteCount = 0;
-  /** Increases with every change. */
+  /** Changes with every write, and differs between any two files. */
   revision = 0;
 
   constructor(bytes: Uint8Array = new Uint8Array(0)) {
@@ -32,7 +34,8 @@ export class MemoryFile {
     }
     this.buffer.fill(0, byteCount, this.byteCount);
     this.byteCount = byteCount;
-    this.revision += 1;
+    lastRevision += 1;
+    this.revision = lastRevision;
   }
 }
 

@@ -69,7 +69,7 @@ export interface FakeServicesOptions {
   currentTime?: Date;
   deviceLocale?: Partial<DeviceLocale>;
   isRightToLeft?: boolean;
-  /** Defaults to a placeholder; pass dev/preview/printPdf.js for real pages. */
+  /** Defaults to a placeholder; test/pdfTools.ts has one for real pages. */
   printPdf?: PdfPrinter;
 }
 

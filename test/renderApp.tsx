@@ -1,0 +1,29 @@
+import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { App } from '../src/App';
+import {
+  createFakeServices,
+  type FakeServices,
+} from './fakes/createFakeServices';
+
+export interface RenderedApp {
+  services: FakeServices;
+  user: ReturnType<typeof userEvent.setup>;
+}
+
+export async function renderApp({
+  services = createFakeServices(),
+}: { services?: FakeServices } = {}): Promise<RenderedApp> {
+  render(<App services={services} />);
+  // Lets the promises that open the ledger settle inside act().
+  await act(async () => {});
+  return { services, user: userEvent.setup() };
+}
+
+/** Simulates a killed process followed by a launch on the same device. */
+export async function restartApp(services: FakeServices): Promise<RenderedApp> {
+  const { databaseDriver, layoutDirection } = services;
+  screen.unmount();
+  databaseDriver.closeAllConnections();
+  layoutDirection.isRightToLeft = layoutDirection.isRightToLeftAfterRestart;
+  return renderApp({ services });
+}
