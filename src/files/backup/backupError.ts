@@ -1,0 +1,12 @@
+import { AppError } from '../../domain/appError';
+
+export type BackupErrorCode =
+  | 'notABackup'
+  | 'newerBackupFormat'
+  | 'newerDataVersion'
+  | 'backupDamaged'
+  | 'wrongPassword'
+  | 'passwordTooShort'
+  | 'writeFailed';
+
+export class BackupError extends AppError<BackupErrorCode> {}
