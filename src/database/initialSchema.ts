@@ -44,7 +44,10 @@ const TABLES = [
     net_total_minor INTEGER NOT NULL
   ) STRICT`,
 
-  // sequence is the order of entry. A carry-forward row (year_closing_id is set)
+  // Rows sort by date, sort_rank (opening balances first) and sequence (order of
+  // entry).
+  //
+  // A carry-forward row (year_closing_id is set)
   // repeats a balance that earlier rows already make, so its effect_minor is 0
   // and no sum has to exclude it. No other row has an effect_minor of 0.
   `CREATE TABLE transactions (

@@ -93,7 +93,7 @@ export function insertTransaction(
     await context.execute(
       `INSERT INTO transactions (id, customer_key, type, amount_minor, effect_minor,
         date, sort_rank, description, document_number, created_at, updated_at)
-      VALUES (?, ?, ?, ?, ?, ?, 1, ?, ?, ?, ?)`,
+      VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
       [
         id,
         customerKey,
@@ -101,6 +101,7 @@ export function insertTransaction(
         fields.amountMinor,
         calculateEffectMinor(fields.type, fields.amountMinor),
         fields.date,
+        fields.type === 'openingBalance' ? 0 : 1,
         fields.description,
         fields.documentNumber,
         context.timestamp,

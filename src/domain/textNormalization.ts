@@ -1,10 +1,10 @@
+import { convertToAsciiDigits } from './digits';
 import type { CustomerInput } from './types';
 
 const INVISIBLE_CHARACTERS =
   /[\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
 const LATIN_ACCENTS = /([a-zæø])[\u0300-\u036f]+/g;
 const ARABIC_VOWEL_MARKS_AND_TATWEEL = /[\u064b-\u0652\u0670\u0640]/g;
-const ARABIC_INDIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
 
 // Equivalents that Unicode decomposition does not provide.
 const SEARCH_EQUIVALENTS: Record<string, string> = {
@@ -24,14 +24,6 @@ const SEARCH_VARIANTS = new RegExp(
   `[${Object.keys(SEARCH_EQUIVALENTS).join('')}]`,
   'g',
 );
-
-/** Converts Arabic-Indic, Persian and full-width characters to their ASCII forms. */
-export function normalizeDigits(text: string): string {
-  // Both Arabic blocks start at a code point that is a multiple of 16.
-  return text
-    .normalize('NFKC')
-    .replace(ARABIC_INDIC_DIGITS, digit => String(digit.charCodeAt(0) % 16));
-}
 
 /**
  * Two names are duplicates when this returns the same text for both.
@@ -54,9 +46,9 @@ export function normalizeSearchText(text: string): string {
   const unaccentedText = normalizeCustomerName(text)
     .normalize('NFD')
     .replace(LATIN_ACCENTS, '$1')
-    .replace(ARABIC_VOWEL_MARKS_AND_TATWEEL, '');
-  // normalizeDigits also recomposes the marks that remain, as in й and ガ.
-  return normalizeDigits(unaccentedText).replace(
+    .replace(ARABIC_VOWEL_MARKS_AND_TATWEEL, '')
+    .normalize('NFC');
+  return convertToAsciiDigits(unaccentedText).replace(
     SEARCH_VARIANTS,
     variant => SEARCH_EQUIVALENTS[variant] ?? variant,
   );

@@ -92,7 +92,6 @@ export interface TransactionInput {
 
 export interface NewTransactionInput extends TransactionInput {
   customerId: string;
-  type: EntryType;
 }
 
 /** 'laterYear' is a row dated after the open year, which was reopened. */
