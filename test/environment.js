@@ -43,15 +43,12 @@ function initializeSqlite(context) {
   return context.sqlite3InitModule({ wasmBinary });
 }
 
-// Playwright and PDF.js need built-ins that the tests' context lacks. They load
-// on first use because few tests print.
+// Playwright needs built-ins that the tests' context lacks. It loads on first
+// use because few tests print.
 const pdfTools = {
   printPdf: html => require('../dev/preview/printPdf').printPdf(html),
-  async extractPageTexts(pdfBytes) {
-    const { extractText } = await import('unpdf');
-    const { text } = await extractText(new Uint8Array(pdfBytes));
-    return text;
-  },
+  extractPageTexts: pdfBytes =>
+    require('./extractPageTexts').extractPageTexts(pdfBytes),
 };
 
 module.exports = class HermesLikeEnvironment extends ReactNativeEnvironment {
