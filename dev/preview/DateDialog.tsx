@@ -16,7 +16,12 @@ export function DateDialog({
   const [date, setDate] = useState(value);
   return (
     <dialog className="date-dialog" ref={showDialog} onCancel={onCancel}>
-      <form action={() => onConfirm(date)}>
+      <form
+        onSubmit={event => {
+          event.preventDefault();
+          onConfirm(date);
+        }}
+      >
         <label>
           {title}
           <input

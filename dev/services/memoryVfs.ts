@@ -4,6 +4,15 @@ import { MemoryFile, type MemoryFiles } from './memoryFile';
 
 const SECTOR_SIZE = 4096;
 
+const MEMBERS_FROM_DEFAULT_VFS = [
+  '$szOsFile',
+  '$mxPathname',
+  '$xRandomness',
+  '$xSleep',
+  '$xCurrentTime',
+  '$xCurrentTimeInt64',
+];
+
 /**
  * Registers an SQLite virtual file system (https://sqlite.org/vfs.html) that
  * stores its files in `files`, and returns the name of its encrypting wrapper.
@@ -29,15 +38,10 @@ export function installMemoryVfs(
   const vfs = new capi.sqlite3_vfs();
   const defaultVfs = new capi.sqlite3_vfs(capi.sqlite3_vfs_find('unix-none'));
   Object.assign(ioMethods, { $iVersion: 1 });
-  Object.assign(vfs, {
-    $iVersion: 2,
-    $szOsFile: defaultVfs.$szOsFile,
-    $mxPathname: defaultVfs.$mxPathname,
-    $xRandomness: defaultVfs.$xRandomness,
-    $xSleep: defaultVfs.$xSleep,
-    $xCurrentTime: defaultVfs.$xCurrentTime,
-    $xCurrentTimeInt64: defaultVfs.$xCurrentTimeInt64,
-  });
+  vfs.$iVersion = 2;
+  for (const member of MEMBERS_FROM_DEFAULT_VFS) {
+    Reflect.set(vfs, member, Reflect.get(defaultVfs, member));
+  }
 
   const name = `memory-${vfs.pointer}`;
   sqlite3.vfs.installVfs({

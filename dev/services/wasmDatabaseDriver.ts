@@ -123,6 +123,7 @@ export function createWasmDatabaseDriver(
             sql,
             parameters,
           );
+          // @ts-expect-error The package's types omit this function.
           if (sqlite3.capi.sqlite3_get_autocommit(database)) {
             await persistChanges?.();
           }
