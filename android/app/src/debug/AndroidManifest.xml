@@ -1,0 +1,6 @@
+<manifest xmlns:android="http://schemas.android.com/apk/res/android">
+  <!-- Loads the bundle from Metro over HTTP. -->
+  <uses-permission android:name="android.permission.INTERNET" />
+
+  <application android:usesCleartextTraffic="true" />
+</manifest>
