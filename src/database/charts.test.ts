@@ -2,7 +2,7 @@ import {
   createTestDatabase,
   insertTestCustomer,
 } from '../../test/createTestDatabase';
-import type { ChartMetric, Customer } from '../domain/types';
+import type { ChartMetric } from '../domain/types';
 import { getChartSeries, getTopCustomers, hasTransactions } from './charts';
 import type { Database } from './database';
 

@@ -82,3 +82,16 @@ test('listCustomerNames marks deleted customers', async () => {
     { normalizedName: 'orsa', isDeleted: true },
   ]);
 });
+
+test('assigns a distinct version 4 UUID to each customer', async () => {
+  await importBalances(createBalances(300, 1));
+  const { customers } = await listCustomers(database);
+  const validIds = customers
+    .map(customer => customer.id)
+    .filter(id =>
+      /^[\da-f]{8}-[\da-f]{4}-4[\da-f]{3}-[89ab][\da-f]{3}-[\da-f]{12}$/.test(
+        id,
+      ),
+    );
+  expect(new Set(validIds).size).toBe(301);
+});

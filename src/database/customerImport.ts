@@ -13,7 +13,7 @@ import {
   type CustomerRecord,
 } from './customerRecords';
 import type { Database, SqlContext } from './database';
-import { RANDOM_UUID_SQL, selectRow } from './sql';
+import { buildBatchIdSql, selectRow } from './sql';
 import { writeLedger } from './writeLedger';
 
 export interface CustomerImport {
@@ -68,18 +68,30 @@ export async function insertCustomerBatch(
   await context.execute(
     `INSERT INTO customers (customer_key, id, name, normalized_name, search_text,
       phone, email, tax_number, note, created_at, updated_at)
-    SELECT ?1 + key, ${RANDOM_UUID_SQL}, value ->> 'name',
+    SELECT ?1 + key, ${buildBatchIdSql('?4', 'key')}, value ->> 'name',
       value ->> 'normalizedName', value ->> 'searchText', value ->> 'phone',
       value ->> 'email', value ->> 'taxNumber', value ->> 'note', ?2, ?2
     FROM json_each(?3)`,
-    [firstKey, context.timestamp, JSON.stringify(records)],
+    [
+      firstKey,
+      context.timestamp,
+      JSON.stringify(records),
+      context.generateId(),
+    ],
   );
   await context.execute(
     `INSERT INTO transactions (id, customer_key, type, amount_minor, effect_minor,
       date, sort_rank, created_at, updated_at)
-    SELECT ${RANDOM_UUID_SQL}, ?1 + key, 'openingBalance', value, value, ?2, 0, ?3, ?3
+    SELECT ${buildBatchIdSql('?5', 'key')}, ?1 + key, 'openingBalance',
+      value, value, ?2, 0, ?3, ?3
     FROM json_each(?4) WHERE value <> 0`,
-    [firstKey, openingBalanceDate, context.timestamp, JSON.stringify(balances)],
+    [
+      firstKey,
+      openingBalanceDate,
+      context.timestamp,
+      JSON.stringify(balances),
+      context.generateId(),
+    ],
   );
   return firstKey;
 }

@@ -24,6 +24,7 @@ test('runs a read after the write that was queued before it', async () => {
 test.each([
   ['foreign_keys', 1],
   ['synchronous', 2],
+  ['temp_store', 2],
   ['journal_mode', 'delete'],
 ])('opens with PRAGMA %s = %s', async (pragma, expectedValue) => {
   const database = await createTestDatabase();

@@ -4,6 +4,10 @@ import type {
   Services,
 } from '../services/types';
 
+// Every cache miss decrypts and authenticates a page. This holds the customers
+// and both transaction indexes of a ledger with 200,000 rows.
+const PAGE_CACHE_KIB = 24 * 1024;
+
 /** What a queued operation receives. Valid until that operation settles. */
 export interface SqlContext {
   execute: DatabaseConnection['execute'];
@@ -56,6 +60,9 @@ export async function openDatabase(
   try {
     await connection.execute('PRAGMA foreign_keys = ON');
     await connection.execute('PRAGMA synchronous = FULL');
+    await connection.execute(`PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
+    // Temporary files would hold ledger data without encryption.
+    await connection.execute('PRAGMA temp_store = MEMORY');
   } catch (error) {
     await connection.close();
     throw error;

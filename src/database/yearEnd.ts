@@ -7,7 +7,7 @@ import type {
 } from '../domain/types';
 import { selectCompany } from './company';
 import type { Database, SqlContext } from './database';
-import { buildBalanceAtDateSql, RANDOM_UUID_SQL, selectRow } from './sql';
+import { buildBalanceAtDateSql, buildBatchIdSql, selectRow } from './sql';
 import { writeLedger } from './writeLedger';
 
 /** ?1 is the last date of the year. Deleted customers are included. */
@@ -49,17 +49,18 @@ async function selectReopenState(
   };
 }
 
-async function setYearLocked(
+/** Moves `open_year` first: the triggers accept the later steps only after that. */
+async function setYearClosed(
   context: SqlContext,
   year: number,
-  isLocked: boolean,
+  isClosed: boolean,
 ): Promise<void> {
   await context.execute('UPDATE company SET open_year = ?', [
-    isLocked ? year + 1 : year,
+    isClosed ? year + 1 : year,
   ]);
   await context.execute(
     'UPDATE transactions SET locked = ? WHERE date BETWEEN ? AND ?',
-    [Number(isLocked), getFirstDateOfYear(year), getLastDateOfYear(year)],
+    [Number(isClosed), getFirstDateOfYear(year), getLastDateOfYear(year)],
   );
 }
 
@@ -101,12 +102,12 @@ export function closeFiscalYear(
         figures.netTotalMinor,
       ],
     );
-    await setYearLocked(context, year, true);
+    await setYearClosed(context, year, true);
     await context.execute(
       `INSERT INTO transactions (id, customer_key, type, amount_minor, effect_minor,
         date, sort_rank, year_closing_id, created_at, updated_at)
-      SELECT ${RANDOM_UUID_SQL}, customer_key, 'openingBalance', carried_minor, 0,
-        ?2, 0, ?3, ?4, ?4
+      SELECT ${buildBatchIdSql('?3', 'customer_key')}, customer_key,
+        'openingBalance', carried_minor, 0, ?2, 0, ?3, ?4, ?4
       FROM ${CARRIED_BALANCES_SQL}`,
       [
         getLastDateOfYear(year),
@@ -137,7 +138,7 @@ export function reopenFiscalYear(
         { openYear },
       );
     }
-    await setYearLocked(context, year, false);
+    await setYearClosed(context, year, false);
     await context.execute(
       'DELETE FROM transactions WHERE year_closing_id = ?',
       [latestClosing.id],

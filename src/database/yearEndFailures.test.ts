@@ -7,7 +7,6 @@ import {
   createFakeServices,
   type FakeServices,
 } from '../../test/fakes/createFakeServices';
-import type { Customer } from '../domain/types';
 import { importCustomers } from './customerImport';
 import type { Database } from './database';
 import { closeFiscalYear, reopenFiscalYear } from './yearEnd';
