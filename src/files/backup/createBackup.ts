@@ -1,5 +1,9 @@
 import { getBackupMarker } from '../../database/backupStatus';
 import type { Database } from '../../database/database';
+import {
+  isPasswordLongEnough,
+  MINIMUM_PASSWORD_LENGTH,
+} from '../../domain/backupPassword';
 import { formatLocalDate } from '../../domain/dates';
 import type { BackupMarker } from '../../domain/types';
 import type { OutputFile } from '../../services/types';
@@ -28,11 +32,7 @@ import {
   type ProgressListener,
   readChunks,
 } from './fileChunks';
-import {
-  isPasswordLongEnough,
-  MINIMUM_PASSWORD_LENGTH,
-  wrapKey,
-} from './keyWrapping';
+import { wrapKey } from './keyWrapping';
 import {
   copyDatabase,
   generateSnapshotPath,
@@ -122,7 +122,7 @@ export async function createBackup(
     throw new BackupError(
       'passwordTooShort',
       `password must have at least ${MINIMUM_PASSWORD_LENGTH} characters`,
-      { minimumLength: MINIMUM_PASSWORD_LENGTH },
+      { minimum: MINIMUM_PASSWORD_LENGTH },
     );
   }
   const reportStageProgress = (stageIndex: number, fraction: number): void =>

@@ -1,5 +1,6 @@
 import { Buffer } from 'buffer';
 
+import { normalizePassword } from '../../domain/backupPassword';
 import type { AesGcmParameters, Cryptography } from '../../services/types';
 import { BackupError } from './backupError';
 import {
@@ -7,18 +8,6 @@ import {
   type BackupParameters,
   encodeParameters,
 } from './backupHeader';
-
-export const MINIMUM_PASSWORD_LENGTH = 8;
-
-// Keyboards encode the same visible text in composed, decomposed or full-width form.
-function normalizePassword(password: string): string {
-  return password.normalize('NFKC');
-}
-
-/** Counts the code points of the normalized password. */
-export function isPasswordLongEnough(password: string): boolean {
-  return [...normalizePassword(password)].length >= MINIMUM_PASSWORD_LENGTH;
-}
 
 async function deriveCipherParameters(
   cryptography: Cryptography,
