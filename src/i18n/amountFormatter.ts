@@ -1,0 +1,103 @@
+import { convertToAsciiDigits } from '../domain/digits';
+import { isRightToLeftLanguage, type Language } from '../domain/preferences';
+import { isolateLeftToRight } from './bidirectionalText';
+
+export interface AmountFormatter {
+  currencyCode: string;
+  currencySymbol: string;
+  isSymbolBeforeNumber: boolean;
+  decimalSeparator: string;
+  /** Signed, with the currency symbol: −€1,250.00. */
+  formatAmount(amountMinor: number): string;
+  /** Like `formatAmount`, with a plus sign on a positive value. */
+  formatAmountChange(amountMinor: number): string;
+  /** Signed, without the currency symbol, for table cells: −1,250.00. */
+  formatTableAmount(amountMinor: number): string;
+  /** The unsigned text that `parseAmountMinor` reads back, for an input. */
+  formatAmountInput(amountMinor: number): string;
+  /** A count or another plain number, with at most two decimals. */
+  formatNumber(value: number): string;
+}
+
+const MINUS_SIGN = '−';
+const NUMBER_PATTERN = /\d([\d.,'’\s]*\d)?/;
+
+// Hermes on iOS ignores numberingSystem, so Arabic digits are replaced afterwards.
+function createNumberFormat(
+  locale: string,
+  options: Intl.NumberFormatOptions,
+): (value: number) => string {
+  const numberFormat = new Intl.NumberFormat(locale, options);
+  return value =>
+    convertToAsciiDigits(numberFormat.format(value))
+      .replace(/\u066B/g, '.')
+      .replace(/\u066C/g, ',');
+}
+
+export function createAmountFormatter(
+  language: Language,
+  locale: string,
+  currencyCode: string,
+): AmountFormatter {
+  const currencyOptions = {
+    style: 'currency',
+    currency: currencyCode,
+  } as const;
+  const hasDecimals =
+    new Intl.NumberFormat(locale, currencyOptions).resolvedOptions()
+      .maximumFractionDigits !== 0;
+
+  function createMagnitudeFormat(
+    options: Intl.NumberFormatOptions,
+  ): (amountMinor: number) => string {
+    const formatWhole = createNumberFormat(locale, {
+      ...options,
+      minimumFractionDigits: 0,
+      maximumFractionDigits: 0,
+    });
+    const formatDecimal = createNumberFormat(locale, {
+      ...options,
+      minimumFractionDigits: 2,
+      maximumFractionDigits: 2,
+    });
+    return amountMinor => {
+      const formatValue =
+        hasDecimals || amountMinor % 100 !== 0 ? formatDecimal : formatWhole;
+      return formatValue(Math.abs(amountMinor) / 100);
+    };
+  }
+
+  function addSign(
+    text: string,
+    amountMinor: number,
+    positiveSign = '',
+  ): string {
+    const nonNegativeSign = amountMinor > 0 ? positiveSign : '';
+    const sign = amountMinor < 0 ? MINUS_SIGN : nonNegativeSign;
+    return isRightToLeftLanguage(language)
+      ? text.replace(NUMBER_PATTERN, digits =>
+          isolateLeftToRight(sign + digits),
+        )
+      : sign + text;
+  }
+
+  const formatWithSymbol = createMagnitudeFormat(currencyOptions);
+  const formatWithoutSymbol = createMagnitudeFormat({});
+  const formatNumber = createNumberFormat(locale, { maximumFractionDigits: 2 });
+  const sampleAmount = formatWithSymbol(100).replace(/\p{Cf}/gu, '');
+
+  return {
+    currencyCode,
+    currencySymbol: sampleAmount.replace(NUMBER_PATTERN, '').trim(),
+    isSymbolBeforeNumber: !/^\d/.test(sampleAmount),
+    decimalSeparator: formatNumber(1.5).charAt(1),
+    formatAmount: amountMinor =>
+      addSign(formatWithSymbol(amountMinor), amountMinor),
+    formatAmountChange: amountMinor =>
+      addSign(formatWithSymbol(amountMinor), amountMinor, '+'),
+    formatTableAmount: amountMinor =>
+      addSign(formatWithoutSymbol(amountMinor), amountMinor),
+    formatAmountInput: formatWithoutSymbol,
+    formatNumber,
+  };
+}
