@@ -13,6 +13,9 @@ export interface RenderedApp {
 export async function renderApp({
   services = createFakeServices(),
 }: { services?: FakeServices } = {}): Promise<RenderedApp> {
+  // The app runs on real timers, and lists and navigators update from them between
+  // a test's steps. Outside act(), React then schedules work as it does on a phone.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   render(<App services={services} />);
   // Lets the promises that open the ledger settle inside act().
   await act(async () => {});

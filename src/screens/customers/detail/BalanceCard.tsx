@@ -1,0 +1,121 @@
+import { useNavigation } from '@react-navigation/native';
+import type { LucideIcon } from 'lucide-react-native';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import FileText from 'lucide-react-native/icons/file-text';
+import Send from 'lucide-react-native/icons/send';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { BalanceBadge } from '../../../components/BalanceBadge';
+import { FittedAmount } from '../../../components/FittedAmount';
+import { Icon } from '../../../components/Icon';
+import {
+  SummaryCard,
+  SummaryCardFooter,
+} from '../../../components/SummaryCard';
+import { Touchable } from '../../../components/Touchable';
+import type { Customer, StatementQuery } from '../../../domain/types';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useGetUnpaidSinceDateQuery } from '../../../store/api/customers';
+import { FONT_SIZE, SPACING } from '../../../theme/metrics';
+
+interface BalanceCardProps {
+  customer: Customer;
+  /** The year and range that an export covers. */
+  statementQuery: StatementQuery;
+}
+
+export function BalanceCard({
+  customer: { id, balanceMinor },
+  statementQuery,
+}: BalanceCardProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatAmount, formatDate } = useFormatter();
+  const { data: unpaidSinceDate } = useGetUnpaidSinceDateQuery(id);
+  const exportStatement = (format: 'xlsx' | 'pdf'): void =>
+    navigation.navigate('Export', {
+      kind: 'statement',
+      format,
+      query: statementQuery,
+    });
+
+  return (
+    <SummaryCard>
+      <View accessible>
+        <View style={styles.titleLine}>
+          <AppText size="label" color="onAccent">
+            {t('customerDetail.currentBalance')}
+          </AppText>
+          <BalanceBadge balanceMinor={balanceMinor} />
+        </View>
+        <FittedAmount maximumSize={FONT_SIZE.amount} color="onAccent">
+          {formatAmount(balanceMinor)}
+        </FittedAmount>
+        {balanceMinor > 0 && (
+          <AppText size="caption" color="onAccent">
+            {/* The space reserves the line while the date loads. */}
+            {unpaidSinceDate
+              ? t('customerDetail.unpaidSince', {
+                  date: formatDate(unpaidSinceDate),
+                })
+              : '\u00A0'}
+          </AppText>
+        )}
+      </View>
+      <SummaryCardFooter>
+        <CardAction
+          icon={FileSpreadsheet}
+          label={t('customerDetail.exportExcel')}
+          onPress={() => exportStatement('xlsx')}
+        />
+        <CardAction
+          icon={FileText}
+          label={t('customerDetail.exportPdf')}
+          onPress={() => exportStatement('pdf')}
+        />
+        {balanceMinor > 0 && (
+          <CardAction
+            icon={Send}
+            label={t('customerDetail.remind')}
+            onPress={() => navigation.navigate('Reminder', { customerId: id })}
+          />
+        )}
+      </SummaryCardFooter>
+    </SummaryCard>
+  );
+}
+
+interface CardActionProps {
+  icon: LucideIcon;
+  label: string;
+  onPress(): void;
+}
+
+function CardAction({ icon, label, onPress }: CardActionProps): ReactNode {
+  return (
+    <Touchable onPress={onPress} style={styles.action}>
+      <Icon icon={icon} size={18} color="onAccent" />
+      <AppText size="label" weight="semiBold" color="onAccent">
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
+  },
+  action: {
+    marginBottom: -SPACING.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+  },
+});

@@ -1,0 +1,31 @@
+import type { Database } from '../src/database/database';
+import type { CompanyInput } from '../src/domain/types';
+import { createLedger } from '../src/files/storage/createLedger';
+import {
+  createFakeServices,
+  type FakeServices,
+} from './fakes/createFakeServices';
+import { renderApp, type RenderedApp } from './renderApp';
+import { COMPANY_INPUT } from './storage/testLedgers';
+
+interface RenderLedgerOptions {
+  services?: FakeServices;
+  company?: Partial<CompanyInput>;
+  /** Writes the ledger's content before the app starts. */
+  seed?(database: Database): Promise<unknown>;
+}
+
+/** Starts the app on a device whose setup is finished, at the Customers tab. */
+export async function renderLedger({
+  services = createFakeServices(),
+  company,
+  seed,
+}: RenderLedgerOptions = {}): Promise<RenderedApp> {
+  const database = await createLedger(services, {
+    ...COMPANY_INPUT,
+    ...company,
+  });
+  await seed?.(database);
+  await database.close();
+  return renderApp({ services });
+}
