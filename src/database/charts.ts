@@ -7,9 +7,12 @@ import type {
   TopCustomers,
 } from '../domain/types';
 import type { Database, SqlContext } from './database';
-import { buildBalanceAtDateSql, selectRow } from './sql';
+import { selectRow } from './sql';
 
 const TOP_CUSTOMER_COUNT = 10;
+
+const IS_CUSTOMER_VISIBLE_SQL = `
+  customer_key NOT IN (SELECT customer_key FROM customers WHERE deleted = 1)`;
 
 /** Each entry converts one customer's balance to its share of the metric. */
 const METRIC_SQL_BUILDERS: Record<ChartMetric, (balanceSql: string) => string> =
@@ -20,18 +23,37 @@ const METRIC_SQL_BUILDERS: Record<ChartMetric, (balanceSql: string) => string> =
   };
 
 /**
+ * A balance at the end of a date is the sum of the terms dated after it: the
+ * stored balance, dated last, and the reversed effect of each later row. ?1 is
+ * the earliest date of interest, so older history is never read.
+ */
+const BALANCE_TERMS_SQL = `(
+  SELECT customer_key, '9999-99-99' AS date, balance_minor AS term_minor
+  FROM customers WHERE deleted = 0
+  UNION ALL
+  SELECT customer_key, date, -effect_minor FROM transactions
+  WHERE date > ?1 AND ${IS_CUSTOMER_VISIBLE_SQL}
+)`;
+
+/** Aggregates a group of terms into the metric on the date in parameter `position`. */
+function buildValueSql(metric: ChartMetric, position: number): string {
+  return METRIC_SQL_BUILDERS[metric](
+    `sum(term_minor) FILTER (WHERE date > ?${position})`,
+  );
+}
+
+/**
  * The net balance needs no grouping by customer: a point is the current net
  * minus the effects dated after it.
  */
-async function selectNetSeries(
+function selectNetSeries(
   context: SqlContext,
   dates: string[],
 ): Promise<ChartPoint[]> {
   return context.execute<ChartPoint>(
     `WITH daily_effects AS MATERIALIZED (
       SELECT date, sum(effect_minor) AS effect_minor FROM transactions
-      WHERE date > ?1 ->> 0
-        AND customer_key NOT IN (SELECT customer_key FROM customers WHERE deleted = 1)
+      WHERE date > ?1 ->> 0 AND ${IS_CUSTOMER_VISIBLE_SQL}
       GROUP BY date
     )
     SELECT value AS date,
@@ -43,34 +65,28 @@ async function selectNetSeries(
   );
 }
 
-/** Computes every customer's balance on every date in one pass, a column a date. */
+/** Computes every customer's value on every date in one pass, a column a date. */
 async function selectPerCustomerSeries(
   context: SqlContext,
   dates: string[],
   metric: ChartMetric,
 ): Promise<ChartPoint[]> {
-  const balanceColumns = dates.map(
-    (_, index) => `balance_minor -
-      coalesce(sum(effect_minor) FILTER (WHERE date > ?${index + 1}), 0)
-      AS balance_${index}`,
-  );
   const valueColumns = dates.map(
-    (_, index) =>
-      `sum(${METRIC_SQL_BUILDERS[metric](`balance_${index}`)}) AS value_${index}`,
+    (_, index) => `${buildValueSql(metric, index + 1)} AS value_${index}`,
   );
-  const values = await selectRow<Record<string, number | null>>(
+  const totalColumns = dates.map(
+    (_, index) => `sum(value_${index}) AS total_${index}`,
+  );
+  const totals = await selectRow<Record<string, number | null>>(
     context,
-    `SELECT ${valueColumns.join(', ')} FROM (
-      SELECT ${balanceColumns.join(', ')}
-      FROM customers LEFT JOIN transactions
-        ON transactions.customer_key = customers.customer_key AND date > ?1
-      WHERE deleted = 0 GROUP BY customers.customer_key
+    `SELECT ${totalColumns.join()} FROM (
+      SELECT ${valueColumns.join()} FROM ${BALANCE_TERMS_SQL} GROUP BY customer_key
     )`,
     dates,
   );
   return dates.map((date, index) => ({
     date,
-    valueMinor: values[`value_${index}`] ?? 0,
+    valueMinor: totals[`total_${index}`] ?? 0,
   }));
 }
 
@@ -98,15 +114,12 @@ export function getTopCustomers(
   database: Database,
   { period, metric, today }: ChartQuery,
 ): Promise<TopCustomers> {
-  const buildValueSql = (dateSql: string): string =>
-    METRIC_SQL_BUILDERS[metric](buildBalanceAtDateSql(dateSql));
-
   return database.read(async context => {
     const rows = await context.execute<RankedCustomer>(
       `WITH bars AS MATERIALIZED (
-        SELECT id, name, ${buildValueSql('?1')} AS value_minor,
-          ${buildValueSql('?2')} AS start_value_minor
-        FROM customers WHERE deleted = 0 AND value_minor <> 0
+        SELECT customer_key, ${buildValueSql(metric, 1)} AS start_value_minor,
+          ${buildValueSql(metric, 2)} AS value_minor
+        FROM ${BALANCE_TERMS_SQL} GROUP BY customer_key HAVING value_minor <> 0
       ), totals AS MATERIALIZED (
         SELECT count(*) AS totalCount, sum(value_minor) AS totalValueMinor,
           sum(value_minor - start_value_minor) AS totalChangeMinor
@@ -114,9 +127,9 @@ export function getTopCustomers(
       )
       SELECT id, name, value_minor AS valueMinor,
         value_minor - start_value_minor AS changeMinor, totals.*
-      FROM bars, totals
+      FROM bars JOIN customers USING (customer_key), totals
       ORDER BY abs(value_minor) DESC, name LIMIT ${TOP_CUSTOMER_COUNT}`,
-      [today, getPeriodStartDate(period, today)],
+      [getPeriodStartDate(period, today), today],
     );
     const customers = rows.map(({ id, name, valueMinor, changeMinor }) => ({
       id,

@@ -18,17 +18,6 @@ export function buildBatchIdSql(idSql: string, integerSql: string): string {
   return `printf('%.24s%012x', ${idSql}, ${integerSql})`;
 }
 
-/**
- * Builds the balance of the current `customers` row at the end of the date
- * that `dateSql` yields. It reads only the rows after that date.
- */
-export function buildBalanceAtDateSql(dateSql: string): string {
-  return `(customers.balance_minor - iif(customers.last_transaction_date > ${dateSql}, (
-    SELECT sum(effect_minor) FROM transactions
-    WHERE customer_key = customers.customer_key AND date > ${dateSql}
-  ), 0))`;
-}
-
 /** Runs a statement that always returns a row, such as an aggregate. */
 export async function selectRow<Row>(
   context: SqlContext,

@@ -7,12 +7,18 @@ import type {
 } from '../domain/types';
 import { selectCompany } from './company';
 import type { Database, SqlContext } from './database';
-import { buildBalanceAtDateSql, buildBatchIdSql, selectRow } from './sql';
+import { buildBatchIdSql, selectRow } from './sql';
 import { writeLedger } from './writeLedger';
 
-/** ?1 is the last date of the year. Deleted customers are included. */
+/**
+ * The non-zero balances at the end of the date ?1, deleted customers included.
+ * Later rows exist only while a year is reopened.
+ */
 const CARRIED_BALANCES_SQL = `(
-  SELECT customer_key, deleted, ${buildBalanceAtDateSql('?1')} AS carried_minor
+  SELECT customer_key, deleted, balance_minor - iif(last_transaction_date > ?1, (
+    SELECT sum(effect_minor) FROM transactions
+    WHERE customer_key = customers.customer_key AND date > ?1
+  ), 0) AS carried_minor
   FROM customers WHERE carried_minor <> 0
 )`;
 
