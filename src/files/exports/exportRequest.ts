@@ -1,3 +1,4 @@
+import type { ExportFormat } from '../../domain/fileNames';
 import type {
   ChartMetric,
   ChartPeriod,
@@ -5,6 +6,10 @@ import type {
 } from '../../domain/types';
 
 export type ExportRequest =
-  | { kind: 'statement'; format: 'xlsx' | 'pdf'; query: StatementQuery }
+  | { kind: 'statement'; format: ExportFormat; query: StatementQuery }
   | { kind: 'statusReport'; delivery: 'save' | 'share' }
   | { kind: 'analysis'; period: ChartPeriod; metric: ChartMetric };
+
+export function getExportFormat(request: ExportRequest): ExportFormat {
+  return request.kind === 'statement' ? request.format : 'pdf';
+}

@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AmountLine } from '../../components/AmountLine';
+import { AppText } from '../../components/AppText';
+import { CardSegment } from '../../components/Card';
+import { Touchable } from '../../components/Touchable';
+import { getBalanceDirection } from '../../domain/effects';
+import type { CustomerSummary } from '../../domain/types';
+import { useLocalization } from '../../hooks/useLocalization';
+import { SPACING } from '../../theme/metrics';
+import { useTheme } from '../../theme/ThemeProvider';
+import { getBalanceColorName } from '../../theme/tones';
+import { useTableFontSizes } from './useTableFontSizes';
+
+export function BalanceColumnHeader(): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { secondaryFontSize } = useTableFontSizes();
+  const textProps = {
+    size: secondaryFontSize,
+    weight: 'semiBold',
+    color: 'textMuted',
+  } as const;
+  // The outer view hides the rows that scroll behind the rounded corners.
+  return (
+    <View style={{ backgroundColor: colors.background }}>
+      <CardSegment
+        isFirst
+        isLast={false}
+        style={{ backgroundColor: colors.surfaceMuted }}
+      >
+        <View style={styles.row}>
+          <AmountLine
+            label={<AppText {...textProps}>{t('documents.customer')}</AppText>}
+            amount={<AppText {...textProps}>{t('ledger.balance')}</AppText>}
+          />
+        </View>
+      </CardSegment>
+    </View>
+  );
+}
+
+interface BalanceRowProps {
+  customer: CustomerSummary;
+  isLast: boolean;
+}
+
+function Row({
+  customer: { id, name, balanceMinor },
+  isLast,
+}: BalanceRowProps): ReactNode {
+  const navigation = useNavigation();
+  const { t, formatter } = useLocalization();
+  const { fontSize, secondaryFontSize } = useTableFontSizes();
+  const balance = formatter.formatTableAmount(balanceMinor);
+  const direction = t(`ledger.direction.${getBalanceDirection(balanceMinor)}`);
+  return (
+    <CardSegment isFirst={false} isLast={isLast}>
+      <Touchable
+        aria-label={[name, balance, direction].join(', ')}
+        style={styles.row}
+        onPress={() =>
+          navigation.navigate('CustomerDetail', { customerId: id })
+        }
+      >
+        <AmountLine
+          label={
+            <>
+              <AppText size={fontSize} weight="semiBold" numberOfLines={2}>
+                {name}
+              </AppText>
+              <AppText size={secondaryFontSize} color="textMuted">
+                {direction}
+              </AppText>
+            </>
+          }
+          amount={
+            <AppText
+              size={fontSize}
+              weight="bold"
+              color={getBalanceColorName(balanceMinor)}
+              isTabular
+            >
+              {balance}
+            </AppText>
+          }
+        />
+      </Touchable>
+    </CardSegment>
+  );
+}
+
+export const BalanceRow = memo(Row);
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+});
