@@ -5,6 +5,10 @@ import {
   createFakeServices,
   type FakeServices,
 } from './fakes/createFakeServices';
+import {
+  interceptStatements,
+  type StatementInterceptor,
+} from './interceptStatements';
 import { renderApp, type RenderedApp } from './renderApp';
 import { COMPANY_INPUT } from './storage/testLedgers';
 
@@ -20,12 +24,13 @@ export async function renderLedger({
   services = createFakeServices(),
   company,
   seed,
-}: RenderLedgerOptions = {}): Promise<RenderedApp> {
+}: RenderLedgerOptions = {}): Promise<RenderedApp & StatementInterceptor> {
   const database = await createLedger(services, {
     ...COMPANY_INPUT,
     ...company,
   });
   await seed?.(database);
   await database.close();
-  return renderApp({ services });
+  const interceptor = interceptStatements(services);
+  return { ...interceptor, ...(await renderApp({ services })) };
 }

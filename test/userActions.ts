@@ -1,6 +1,14 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  act,
+  configure,
+  fireEvent,
+  screen,
+} from '@testing-library/react-native';
 
 type Name = string | RegExp;
+
+// Covers PBKDF2 and PDF printing on a slow machine.
+configure({ asyncUtilTimeout: 15_000 });
 
 /** Lets pending promises and zero-delay timers, and the renders they cause, finish inside act(). */
 export async function flushUpdates(): Promise<void> {

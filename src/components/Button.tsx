@@ -48,9 +48,13 @@ export function Button({
   style,
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
-  const { foreground, background }: ButtonColors = isDisabled
+  const variantColors: ButtonColors = VARIANTS[variant];
+  const disabledColors: ButtonColors = variantColors.background
     ? TONES.neutral
-    : VARIANTS[variant];
+    : VARIANTS.mutedText;
+  const { foreground, background } = isDisabled
+    ? disabledColors
+    : variantColors;
   return (
     <Touchable
       aria-label={label}

@@ -54,7 +54,11 @@ export function ListRow({
     );
   }
   return (
-    <Touchable onPress={() => onPress()} style={styles.row}>
+    <Touchable
+      aria-label={[title, value, description].filter(Boolean).join(', ')}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
       {content}
       <Icon icon={ChevronRight} size={18} color="textMuted" />
     </Touchable>

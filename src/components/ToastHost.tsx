@@ -70,6 +70,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   card: {
+    alignSelf: 'stretch',
     marginHorizontal: SPACING.lg,
     padding: SPACING.sm,
     paddingEnd: SPACING.lg,

@@ -61,9 +61,16 @@ export function createAmountFormatter(
       maximumFractionDigits: 2,
     });
     return amountMinor => {
-      const formatValue =
-        hasDecimals || amountMinor % 100 !== 0 ? formatDecimal : formatWhole;
-      return formatValue(Math.abs(amountMinor) / 100);
+      const hundredths = Math.abs(amountMinor) % 100;
+      const wholeAmount = (Math.abs(amountMinor) - hundredths) / 100;
+      if (!hasDecimals && hundredths === 0) {
+        return formatWhole(wholeAmount);
+      }
+      // A large total divided by 100 is inexact, so its hundredths are inserted as text.
+      return formatDecimal(wholeAmount).replace(
+        /00(?=\D*$)/,
+        String(hundredths).padStart(2, '0'),
+      );
     };
   }
 

@@ -47,12 +47,22 @@ function parseOpeningAmount(
   return parseNonNegativeAmountMinor(text.trim() || '0', decimalSeparator);
 }
 
+/** A name that the database has refused as a duplicate. */
+export interface RejectedName {
+  name: string;
+  message: string;
+}
+
 export function createCustomerSchema(
   context: LedgerFormContext,
+  rejectedName: RejectedName | null,
 ): ObjectSchema<CustomerFormValues> {
   const { translateError, decimalSeparator } = context;
   return object({
-    name: createNameSchema(translateError, MAX_CUSTOMER_NAME_LENGTH),
+    name: createNameSchema(translateError, MAX_CUSTOMER_NAME_LENGTH).notOneOf(
+      [rejectedName?.name],
+      rejectedName?.message,
+    ),
     phone: createTextSchema(translateError, MAX_PHONE_LENGTH),
     email: createTextSchema(translateError, MAX_EMAIL_LENGTH).matches(
       EMAIL_PATTERN,

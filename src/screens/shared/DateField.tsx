@@ -1,5 +1,5 @@
 import Calendar from 'lucide-react-native/icons/calendar';
-import { useState, type ReactNode } from 'react';
+import { useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FieldProps } from '../../components/Field';
 import { SelectField } from '../../components/SelectField';
@@ -15,12 +15,15 @@ interface DateFieldProps extends FieldProps {
   /** The only year that the picker offers. */
   year: number;
   onChange(date: string): void;
+  /** `focus` opens the picker, so that a form can direct the user to a missing date. */
+  ref?: Ref<{ focus(): void }>;
 }
 
 export function DateField({
   value,
   year,
   onChange,
+  ref,
   ...fieldProps
 }: DateFieldProps): ReactNode {
   const { t } = useTranslation();
@@ -28,6 +31,7 @@ export function DateField({
   const { formatDate } = useFormatter();
   const today = useToday();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  useImperativeHandle(ref, () => ({ focus: () => setIsPickerOpen(true) }), []);
   return (
     <>
       <SelectField

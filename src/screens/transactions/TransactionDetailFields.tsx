@@ -43,6 +43,7 @@ export function TransactionDetailFields({
       )}
       <FieldRow>
         <DateField
+          ref={field.ref}
           label={t('ledger.date')}
           year={openYear}
           value={field.value}

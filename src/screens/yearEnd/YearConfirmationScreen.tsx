@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
 import { Icon } from '../../components/Icon';
@@ -21,7 +22,7 @@ interface YearConfirmationScreenProps {
   submitLabel: string;
   failureMessage: string;
   onConfirm(): Promise<void>;
-  /** Rendered below the field. */
+  /** Rendered below the field, at the bottom of the screen. */
   afterField?: ReactNode;
   children: ReactNode;
 }
@@ -71,7 +72,11 @@ export function YearConfirmationScreen({
           )
         }
       />
-      {afterField}
+      <View style={styles.afterField}>{afterField}</View>
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  afterField: { flexGrow: 1, justifyContent: 'flex-end' },
+});

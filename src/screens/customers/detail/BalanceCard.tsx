@@ -113,6 +113,7 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
   },
   action: {
+    flexGrow: 1,
     marginBottom: -SPACING.xs,
     flexDirection: 'row',
     alignItems: 'center',

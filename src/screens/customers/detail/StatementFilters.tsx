@@ -15,7 +15,6 @@ import type { Customer } from '../../../domain/types';
 import { useCompany } from '../../../hooks/useCompany';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useListStatementYearsQuery } from '../../../store/api/transactions';
-import { SPACING } from '../../../theme/metrics';
 import { ContactSheet } from './ContactSheet';
 import { DateRangeSheet } from './DateRangeSheet';
 

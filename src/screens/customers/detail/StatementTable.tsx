@@ -90,6 +90,7 @@ export function StatementTable({
     <>
       <SectionList<StatementRow>
         sections={rows.length > 0 ? [{ data: rows }] : []}
+        testID="statement-table"
         stickySectionHeadersEnabled
         windowSize={7}
         contentContainerStyle={styles.content}

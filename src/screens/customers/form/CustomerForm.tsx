@@ -6,13 +6,13 @@ import { Button } from '../../../components/Button';
 import { FailureNotice } from '../../../components/FailureNotice';
 import { FormTextField } from '../../../components/FormTextField';
 import { showToast } from '../../../components/ToastHost';
-import type { ErrorDetails } from '../../../domain/appError';
-import { convertToFailure } from '../../../domain/failure';
+import { convertToFailure, type Failure } from '../../../domain/failure';
 import {
   buildCustomerInput,
   createCustomerSchema,
   getCustomerFormValues,
   type CustomerFormValues,
+  type RejectedName,
 } from '../../../domain/forms/customerForm';
 import type {
   Customer,
@@ -46,19 +46,23 @@ export function CustomerForm({
   const { openYear } = useCompany();
   const { decimalSeparator } = useFormatter();
   const [restoreCustomer] = useRestoreCustomerMutation();
-  const [deletedDuplicate, setDeletedDuplicate] = useState<ErrorDetails | null>(
+  const [duplicate, setDuplicate] = useState<(RejectedName & Failure) | null>(
     null,
   );
   const form = useValidatedForm(
     translate =>
-      createCustomerSchema({
-        translateError: translate,
-        decimalSeparator,
-        openYear,
-      }),
+      createCustomerSchema(
+        {
+          translateError: translate,
+          decimalSeparator,
+          openYear,
+        },
+        duplicate,
+      ),
     getCustomerFormValues(initialCustomer, openYear),
   );
-  const leaveGuard = useLeaveGuard(form.formState.isDirty);
+  const { isDirty, errors } = form.formState;
+  const leaveGuard = useLeaveGuard(isDirty);
 
   function openCustomer(customerId: string, toastMessage: string): void {
     leaveGuard.release();
@@ -81,14 +85,9 @@ export function CustomerForm({
       ) {
         throw error;
       }
-      form.setError(
-        'name',
-        { type: code, message: translateError(t, code, details) },
-        { shouldFocus: true },
-      );
-      setDeletedDuplicate(
-        code === 'duplicateDeletedCustomerName' ? details : null,
-      );
+      const message = translateError(t, code, details);
+      setDuplicate({ name: values.name, message, code, details });
+      form.setError('name', { type: code, message }, { shouldFocus: true });
     }
   }
 
@@ -112,19 +111,21 @@ export function CustomerForm({
         autoFocus={isNew}
         autoCapitalize="words"
         autoCorrect={false}
-        onChange={() => setDeletedDuplicate(null)}
       />
-      {deletedDuplicate && (
-        <Button
-          label={t('customerForm.restoreDeleted', {
-            name: deletedDuplicate.name,
-          })}
-          icon={ArchiveRestore}
-          variant="secondary"
-          isBusy={restoreAction.isRunning}
-          onPress={() => restoreAction.run(String(deletedDuplicate.customerId))}
-        />
-      )}
+      {duplicate?.code === 'duplicateDeletedCustomerName' &&
+        errors.name?.message === duplicate.message && (
+          <Button
+            label={t('customerForm.restoreDeleted', {
+              name: duplicate.details.name,
+            })}
+            icon={ArchiveRestore}
+            variant="secondary"
+            isBusy={restoreAction.isRunning}
+            onPress={() =>
+              restoreAction.run(String(duplicate.details.customerId))
+            }
+          />
+        )}
       <FailureNotice failure={restoreAction.failure} />
       <ContactFields form={form} />
       {isNew && <OpeningBalanceFields form={form} />}

@@ -1,0 +1,61 @@
+import { screen } from '@testing-library/react-native';
+import { insertTestCustomer } from '../../../test/createTestDatabase';
+import { renderLedger } from '../../../test/renderLedger';
+import {
+  fillField,
+  openCustomer,
+  pressButton,
+} from '../../../test/userActions';
+
+async function renderCustomer(balanceMinor) {
+  const { services } = await renderLedger({
+    seed: database =>
+      insertTestCustomer(database, 'Roth & Vey', [
+        ['2027-03-01', balanceMinor],
+      ]),
+  });
+  await openCustomer('Roth & Vey');
+  return services.shareSheet;
+}
+
+test('the reminder names both parties, the amount and the date', async () => {
+  const shareSheet = await renderCustomer(1248000);
+  await pressButton('Remind');
+
+  await pressButton('Share reminder');
+
+  expect(shareSheet.sharedMessages).toEqual([
+    expect.stringMatching(
+      /^Hello Roth & Vey,[^]*Atlas Wholesale is €12,480\.00 as of June 14, 2027\./,
+    ),
+  ]);
+});
+
+test('the edited message is the one that is shared', async () => {
+  const shareSheet = await renderCustomer(1248000);
+  await pressButton('Remind');
+  await fillField('Message', 'Could you pay on Friday?');
+
+  await pressButton('Share reminder');
+
+  expect(shareSheet.sharedMessages).toEqual(['Could you pay on Friday?']);
+});
+
+test('cancelling the share sheet keeps the edited message', async () => {
+  const shareSheet = await renderCustomer(1248000);
+  await pressButton('Remind');
+  await fillField('Message', 'Could you pay on Friday?');
+  shareSheet.cancelNextShare();
+
+  await pressButton('Share reminder');
+
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue(
+    'Could you pay on Friday?',
+  );
+});
+
+test('a customer whom we owe has no Remind button', async () => {
+  await renderCustomer(-5000);
+
+  expect(screen.queryByRole('button', { name: 'Remind' })).toBeNull();
+});
