@@ -12,12 +12,7 @@ interface PlotProps {
   colors: Colors;
 }
 
-// Memoized because a drag across the chart moves only the marker.
-const Plot = memo(function Plot({
-  primitives,
-  layout,
-  colors,
-}: PlotProps): ReactNode {
+function Plot({ primitives, layout, colors }: PlotProps): ReactNode {
   const { Defs, G, Line, LinearGradient, Stop, VictoryArea } = primitives;
   const { width, height, padding, domain, getY } = layout;
   const [lowestTick, highestTick] = domain.y;
@@ -76,7 +71,10 @@ const Plot = memo(function Plot({
       />
     </G>
   );
-});
+}
+
+// A drag across the chart moves only the marker.
+const MemoizedPlot = memo(Plot);
 
 interface LineChartProps extends PlotProps {
   /** The point with the marker and a vertical guide. Without it, the last point is marked. */
@@ -94,7 +92,7 @@ export function LineChart({
   const markerX = layout.getX(markerIndex);
   return (
     <Canvas width={width} height={height} labels={layout.labels}>
-      <Plot {...plotProps} />
+      <MemoizedPlot {...plotProps} />
       {selectedIndex !== undefined && (
         <Line
           x1={markerX}

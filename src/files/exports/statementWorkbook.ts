@@ -1,7 +1,6 @@
-import type { CellObject, ColInfo } from '@e965/xlsx';
+import { utils, write, type CellObject, type ColInfo } from '@e965/xlsx';
 import { isRightToLeftLanguage } from '../../domain/preferences';
 import type { Formatter } from '../../i18n/formatter';
-import { loadSheetJs } from '../import/loadSheetJs';
 import type { DocumentContext } from './documentContext';
 import {
   describeClosingBalance,
@@ -14,7 +13,10 @@ type Cell = CellObject | undefined;
 
 const MILLISECONDS_PER_DAY = 86_400_000;
 const UNIX_EPOCH_SERIAL = 25_569;
-const DATE_FORMAT = 'yyyy-mm-dd';
+// SheetJS writes no cell styles, so "* " (fill with spaces) does the alignment.
+const DATE_FORMAT = 'yyyy-mm-dd* ';
+const AMOUNT_HEADING_FORMAT = '* @';
+const FIRST_AMOUNT_COLUMN_INDEX = 4;
 const COLUMN_WIDTH = { minimum: 12, maximum: 60, padding: 2 };
 const FULL_WIDTH_PATTERN = /[\u2E80-\uD7AF\uFF00-\uFF60]/g;
 
@@ -23,6 +25,12 @@ function createTextCell(text: string | null): Cell {
   return text === null
     ? undefined
     : { t: 's', v: text.replace(/_(?=x[\dA-F]{4}_)/gi, '_x005F_') };
+}
+
+function createHeadingCell(text: string, columnIndex: number): Cell {
+  return columnIndex < FIRST_AMOUNT_COLUMN_INDEX
+    ? createTextCell(text)
+    : { t: 's', v: text, z: AMOUNT_HEADING_FORMAT };
 }
 
 // A serial number, because SheetJS shifts a Date by the time zone's offset.
@@ -72,7 +80,6 @@ export function buildStatementWorkbook(
   statement: CustomerStatement,
   { t, formatter, companyName }: DocumentContext,
 ): Uint8Array {
-  const { utils, write } = loadSheetJs();
   const { customer, closingBalanceMinor } = statement;
   const createAmountCell = createAmountCellFactory(formatter);
   const createSummaryRow = (
@@ -93,7 +100,7 @@ export function buildStatementWorkbook(
     [t('currency.label'), formatter.currencyCode].map(createTextCell),
   ];
   const tableRows: Cell[][] = [
-    getStatementHeadings(t).map(createTextCell),
+    getStatementHeadings(t).map(createHeadingCell),
     ...listStatementLines(t, statement).map(line => [
       createDateCell(line.date),
       createTextCell(line.type),
@@ -127,7 +134,14 @@ export function buildStatementWorkbook(
   ];
 
   const sheet = utils.aoa_to_sheet(rows, { dense: true });
-  // The other text outside the table extends into the empty cells beside it.
+  // Text does not overflow into the next cell when its script runs against the sheet.
+  const lastRowNumber = rows.length;
+  sheet['!merges'] = [
+    'A1:F1',
+    'A2:F2',
+    'B4:F4',
+    `A${lastRowNumber}:F${lastRowNumber}`,
+  ].map(range => utils.decode_range(range));
   sheet['!cols'] = fitColumns([
     ...detailRows.map(([label]) => [label]),
     ...tableRows,

@@ -15,6 +15,7 @@ import { getPointChange, type Analysis } from '../../domain/analysis';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 import { describeChange } from '../../i18n/analysisLabels';
+import { isolateText } from '../../i18n/isolateText';
 import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 
@@ -37,7 +38,7 @@ function BarRow({
       <AmountLine
         label={
           <AppText size={14} weight="semiBold" numberOfLines={2}>
-            {name}
+            {isolateText(name)}
           </AppText>
         }
         amount={

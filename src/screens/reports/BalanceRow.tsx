@@ -9,6 +9,7 @@ import { Touchable } from '../../components/Touchable';
 import { getBalanceDirection } from '../../domain/effects';
 import type { CustomerSummary } from '../../domain/types';
 import { useLocalization } from '../../hooks/useLocalization';
+import { isolateText } from '../../i18n/isolateText';
 import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 import { getBalanceColorName } from '../../theme/tones';
@@ -69,7 +70,7 @@ function Row({
           label={
             <>
               <AppText size={fontSize} weight="semiBold" numberOfLines={2}>
-                {name}
+                {isolateText(name)}
               </AppText>
               <AppText size={secondaryFontSize} color="textMuted">
                 {direction}
