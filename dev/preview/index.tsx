@@ -1,6 +1,7 @@
 import { createRoot } from 'react-dom/client';
 import { AppRegistry, StyleSheet, View } from 'react-native';
 import { App } from '../../src/App';
+import type { Services } from '../../src/services/types';
 import { LARGE_DEMO_CONTENT } from '../demo/largeDemoContent';
 import { DEMO_CONTENT, seedDemoLedger } from '../demo/seedDemoLedger';
 import {
@@ -8,6 +9,13 @@ import {
   type PreviewOptions,
 } from './createPreviewServices';
 import { loadFonts } from './loadFonts';
+
+declare global {
+  interface Window {
+    /** Set by the screenshot run, to delay or fail service calls. */
+    interceptServices?(services: Services): void;
+  }
+}
 
 const PHONE_WIDTH = 390;
 
@@ -37,6 +45,7 @@ async function startApp(rootTag: HTMLElement): Promise<void> {
     createPreviewServices(readPreviewOptions()),
     loadFonts(),
   ]);
+  window.interceptServices?.(services);
   const dir = services.layoutDirection.isRightToLeft ? 'rtl' : 'ltr';
   // Modals render outside the root element and inherit the document's direction.
   document.dir = dir;
