@@ -1,0 +1,17 @@
+import { AppError } from '../../domain/appError';
+
+export const IMPORT_ERROR_CODES = [
+  'fileTooLarge',
+  'tooManyRows',
+  'unsupportedFile',
+  'emptyFile',
+  'notUtf8',
+  'malformedQuotes', // details: rowNumber
+  'workbookProtected',
+  'workbookDamaged',
+] as const;
+
+export type ImportErrorCode = (typeof IMPORT_ERROR_CODES)[number];
+
+/** Refuses a whole file. A fault in one row is a `SkipCause` instead. */
+export class ImportError extends AppError<ImportErrorCode> {}

@@ -1,0 +1,16 @@
+const MAX_CHARACTER_COUNT = 48;
+
+/** Fits a cell of any length into one short line. */
+export function shortenText(text: string): string {
+  const characters = [
+    ...text.slice(0, 4 * MAX_CHARACTER_COUNT).replace(/\s+/g, ' '),
+  ];
+  return characters.length > MAX_CHARACTER_COUNT
+    ? `${characters.slice(0, MAX_CHARACTER_COUNT).join('')}…`
+    : characters.join('');
+}
+
+/** Like `shortenText`, in the cell's own direction whatever the sentence around it. */
+export function formatCellText(text: string): string {
+  return `\u2068${shortenText(text)}\u2069`;
+}

@@ -1,0 +1,6 @@
+/** Resolves after the next frame, so that a busy state is visible before blocking work. */
+export function waitForPaint(): Promise<void> {
+  return new Promise(resolve =>
+    requestAnimationFrame(() => setTimeout(resolve, 0)),
+  );
+}
