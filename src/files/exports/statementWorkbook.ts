@@ -137,9 +137,9 @@ export function buildStatementWorkbook(
   // Text does not overflow into the next cell when its script runs against the sheet.
   const lastRowNumber = rows.length;
   sheet['!merges'] = [
-    'A1:F1',
-    'A2:F2',
-    'B4:F4',
+    'A1:D1',
+    'A2:D2',
+    'B4:D4',
     `A${lastRowNumber}:F${lastRowNumber}`,
   ].map(range => utils.decode_range(range));
   sheet['!cols'] = fitColumns([

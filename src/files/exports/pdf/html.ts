@@ -1,5 +1,8 @@
 import type { LabelledAmount } from '../../../i18n/totalLabels';
 
+// Print time grows faster than a table's row count, so more rows continue in another table.
+const MAX_TABLE_ROW_COUNT = 1000;
+
 const HTML_ENTITIES: Record<string, string> = {
   '&': '&amp;',
   '<': '&lt;',
@@ -47,13 +50,22 @@ export function renderTable({
     (heading, index) =>
       `<th class="${columnKinds[index]}">${escapeHtml(heading)}</th>`,
   );
-  return `<table>
-    <thead><tr>${headingCells.join('')}</tr></thead>
-    <tbody>
-      ${rows.map(cells => `<tr>${renderCells(cells)}</tr>`).join('')}
-      ${totalRow ? `<tr class="total">${renderCells(totalRow)}</tr>` : ''}
-    </tbody>
-  </table>`;
+  const bodyRows = rows.map(cells => `<tr>${renderCells(cells)}</tr>`);
+  const totalHtml = totalRow
+    ? `<tr class="total">${renderCells(totalRow)}</tr>`
+    : '';
+  const tableCount = Math.max(Math.ceil(rows.length / MAX_TABLE_ROW_COUNT), 1);
+  const tables = Array.from({ length: tableCount }, (_, index) => {
+    const tableRows = bodyRows.slice(
+      index * MAX_TABLE_ROW_COUNT,
+      (index + 1) * MAX_TABLE_ROW_COUNT,
+    );
+    return `<table class="${index > 0 ? 'continued' : ''}">
+      <thead><tr>${headingCells.join('')}</tr></thead>
+      <tbody>${tableRows.join('')}${index === tableCount - 1 ? totalHtml : ''}</tbody>
+    </table>`;
+  });
+  return tables.join('');
 }
 
 export function renderTile({ label, amount, tone }: LabelledAmount): string {

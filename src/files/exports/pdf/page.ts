@@ -58,6 +58,7 @@ function buildStyles(colors: Colors, isRightToLeft: boolean): string {
     .tile strong { font-size: 14pt; white-space: nowrap; }
     ${toneRules.join('\n')}
     table { width: 100%; border-collapse: collapse; }
+    table.continued { margin-top: 0; break-before: page; }
     thead { display: table-header-group; }
     tr { break-inside: avoid; }
     th, td { padding: 5.5pt 6pt; text-align: start; vertical-align: top; }

@@ -185,30 +185,30 @@ test('in Arabic, the minus sign stays with its number next to "Depo 7"', async (
   expect(lines.find(line => line.includes('Depo 7'))).toContain('−320.50');
 });
 
-describe('a statement of 600 rows', () => {
+describe('a statement of 1,100 rows', () => {
   let pageTexts: string[];
 
   beforeAll(async () => {
-    const effects: Effects = Array(600).fill(['2027-03-01', 100]);
+    const effects: Effects = Array(1100).fill(['2027-03-01', 100]);
     pageTexts = await extractPageTexts(
       await printDocument('statement', 'Harbor Café', effects),
     );
   });
 
   test('repeats the table header on every page', () => {
-    expect(pageTexts.length).toBeGreaterThan(15);
+    expect(pageTexts.length).toBeGreaterThan(30);
     expect(
       pageTexts.filter(text => !text.includes('Debit Credit Balance')),
     ).toEqual([]);
   });
 
   test('prints every row', () => {
-    expect(pageTexts.join('\n').match(/Invoice issued/g)).toHaveLength(600);
+    expect(pageTexts.join('\n').match(/Invoice issued/g)).toHaveLength(1100);
   });
 
   test('prints the total once', () => {
     expect(pageTexts.join('\n').match(/Total .*/g)).toEqual([
-      'Total 600.00 0.00 600.00',
+      'Total 1,100.00 0.00 1,100.00',
     ]);
   });
 });
