@@ -1,6 +1,6 @@
 import { importCustomers } from '../../src/database/customerImport';
 import { listCustomers } from '../../src/database/customers';
-import { RANDOM_UUID_SQL } from '../../src/database/sql';
+import { buildBatchIdSql } from '../../src/database/sql';
 import { addDaysToDate } from '../../src/domain/dates';
 import { calculateEffectMinor, ENTRY_TYPES } from '../../src/domain/effects';
 import type { NewTransactionInput } from '../../src/domain/types';
@@ -62,17 +62,17 @@ export const LARGE_DEMO_CONTENT: LedgerContent = {
         transaction.amountMinor,
       ),
     }));
-    await database.write(({ execute, timestamp }) =>
+    await database.write(({ execute, timestamp, generateId }) =>
       execute(
         `INSERT INTO transactions (id, customer_key, type, amount_minor, effect_minor,
           date, sort_rank, description, document_number, created_at, updated_at)
-        SELECT ${RANDOM_UUID_SQL},
+        SELECT ${buildBatchIdSql('?3', 'json_each.key')},
           (SELECT customer_key FROM customers WHERE id = value ->> 'customerId'),
           value ->> 'type', value ->> 'amountMinor', value ->> 'effectMinor',
           value ->> 'date', 1, value ->> 'description', value ->> 'documentNumber',
           ?1, ?1
         FROM json_each(?2)`,
-        [timestamp, JSON.stringify(rows)],
+        [timestamp, JSON.stringify(rows), generateId()],
       ),
     );
   },

@@ -9,6 +9,12 @@ export interface AppTextInputProps extends TextInputProps {
   isLeftToRight?: boolean;
 }
 
+// Android reads `direction` and iOS `writingDirection`.
+const LEFT_TO_RIGHT_STYLE = {
+  direction: 'ltr',
+  writingDirection: 'ltr',
+} as const;
+
 /** A borderless TextInput in the theme's font and colours. */
 export function AppTextInput({
   isLeftToRight = false,
@@ -27,7 +33,7 @@ export function AppTextInput({
         fonts.medium,
         { color: colors.text },
         isRightToLeft ? styles.rightAligned : styles.leftAligned,
-        isLeftToRight && styles.leftToRight,
+        isLeftToRight && LEFT_TO_RIGHT_STYLE,
         style,
       ]}
     />
@@ -44,5 +50,4 @@ const styles = StyleSheet.create({
   // TextInput's textAlign is physical: it does not follow the layout direction.
   leftAligned: { textAlign: 'left' },
   rightAligned: { textAlign: 'right' },
-  leftToRight: { writingDirection: 'ltr' },
 });

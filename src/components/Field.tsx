@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { CONTROL_HEIGHT, RADIUS, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeProvider';
 import { AppText } from './AppText';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -18,14 +19,9 @@ export function FieldError({
   message: string;
   isCentered?: boolean;
 }): ReactNode {
+  useAnnouncement(message);
   return (
-    <AppText
-      role="alert"
-      aria-live="polite"
-      size="label"
-      color="payable"
-      isCentered={isCentered}
-    >
+    <AppText role="alert" size="label" color="payable" isCentered={isCentered}>
       {message}
     </AppText>
   );

@@ -6,6 +6,7 @@ import {
   type Path,
   type UseFormReturn,
 } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { TextField, type TextFieldProps } from './TextField';
 
 export interface FormTextFieldProps<
@@ -23,6 +24,7 @@ export function FormTextField<Values extends FieldValues>({
   nextName,
   ...fieldProps
 }: FormTextFieldProps<Values>): ReactNode {
+  const { t } = useTranslation();
   const { field, fieldState } = useController({ control: form.control, name });
   const nextKeyProps =
     nextName &&
@@ -34,6 +36,10 @@ export function FormTextField<Values extends FieldValues>({
   return (
     <TextField
       returnKeyType={fieldProps.multiline ? undefined : 'done'}
+      // iOS labels the key above a number pad in English unless it is given a label.
+      inputAccessoryViewButtonLabel={t(
+        nextName ? 'common.next' : 'common.done',
+      )}
       {...nextKeyProps}
       {...fieldProps}
       ref={field.ref}

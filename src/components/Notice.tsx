@@ -12,6 +12,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 interface NoticeProps {
   tone: Tone;
@@ -32,6 +33,7 @@ export function Notice({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
+  useAnnouncement(tone === 'danger' ? message : null);
   const content = (
     <>
       <Icon
@@ -56,10 +58,7 @@ export function Notice({
     </>
   );
   return (
-    <View
-      aria-live="polite"
-      style={[styles.notice, { backgroundColor: colors[background] }]}
-    >
+    <View style={[styles.notice, { backgroundColor: colors[background] }]}>
       {action ? (
         <Touchable onPress={() => action.onPress()} style={styles.content}>
           {content}

@@ -29,6 +29,8 @@ export function ScrollScreen({
     <Screen>
       {header}
       <KeyboardAwareScrollView
+        // In the default mode, Android cannot scroll content that fits the screen without the keyboard.
+        mode="layout"
         bottomOffset={
           Math.max(0, footerHeight - insets.bottom) + FOCUSED_FIELD_MARGIN
         }

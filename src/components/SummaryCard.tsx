@@ -11,6 +11,8 @@ import { ACCENT_OVERLAY_COLOR } from '../theme/colors';
 import { RADIUS, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeProvider';
 
+const RINGS_SIZE = 240;
+
 /** The accent gradient card. Its text uses the `onAccent` colour. */
 export function SummaryCard({ children, style }: ViewProps): ReactNode {
   const { colors, isRightToLeft } = useTheme();
@@ -21,19 +23,29 @@ export function SummaryCard({ children, style }: ViewProps): ReactNode {
         aria-hidden
         style={[StyleSheet.absoluteFill, isRightToLeft && styles.mirrored]}
       >
-        <Svg width="100%" height="100%">
+        {/* react-native-svg keeps the first size of a shape given in percent, so the view box scales it. */}
+        <Svg
+          width="100%"
+          height="100%"
+          viewBox="0 0 1 1"
+          preserveAspectRatio="none"
+        >
           <Defs>
             <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="1">
               <Stop offset="0" stopColor={colors.accent} />
               <Stop offset="1" stopColor={colors.accentGradientEnd} />
             </LinearGradient>
           </Defs>
-          <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+          <Rect width={1} height={1} fill={`url(#${gradientId})`} />
+        </Svg>
+      </View>
+      <View aria-hidden style={styles.rings}>
+        <Svg width={RINGS_SIZE} height={RINGS_SIZE}>
           {[60, 106].map(radius => (
             <Circle
               key={radius}
-              cx="84%"
-              cy={34}
+              cx={RINGS_SIZE / 2}
+              cy={RINGS_SIZE / 2}
               r={radius}
               fill="none"
               stroke="white"
@@ -74,5 +86,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.md,
   },
+  rings: { position: 'absolute', top: -86, end: -62 },
   mirrored: { transform: [{ scaleX: -1 }] },
 });

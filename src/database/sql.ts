@@ -1,14 +1,6 @@
 import type { SqlValue } from '../services/types';
 import type { SqlContext } from './database';
 
-/** A version 4 UUID, for SQL that generates its own rows. */
-export const RANDOM_UUID_SQL = `lower(
-  hex(randomblob(4)) || '-' || hex(randomblob(2)) ||
-  '-4' || substr(hex(randomblob(2)), 2) ||
-  '-' || substr('89ab', 1 + (random() & 3), 1) || substr(hex(randomblob(2)), 2) ||
-  '-' || hex(randomblob(6))
-)`;
-
 /**
  * Builds a UUID for each row of a bulk insert: the generated id that `idSql`
  * yields, with its last group replaced by the row's distinct `integerSql`.

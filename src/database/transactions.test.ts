@@ -11,7 +11,6 @@ import type { Database } from './database';
 import { getStatement, getStatementPage } from './statements';
 import {
   deleteTransaction,
-  getTransaction,
   insertTransaction,
   updateTransaction,
 } from './transactions';
@@ -44,7 +43,11 @@ describe('insertTransaction', () => {
       documentNumber: '00418',
     } as const;
     const { id } = await insertTransaction(database, input);
-    expect(await getTransaction(database, id)).toEqual({
+    const { rows } = await getStatementPage(database, {
+      customerId,
+      year: 2026,
+    });
+    expect(rows[0]).toMatchObject({
       ...input,
       id,
       readOnlyReason: null,
@@ -199,7 +202,7 @@ describe.each([
     await insertEffect('2028-03-01', 5);
     await reopenFiscalYear(database, 2027);
     const { rows } = await getStatementPage(database, { customerId, year });
-    transaction = await getTransaction(database, rows[0]?.id ?? '');
+    transaction = rows[0];
   });
 
   test('reports the reason', () => {

@@ -71,16 +71,6 @@ async function assertBalanceWithinLimit(
   }
 }
 
-export function getTransaction(
-  database: Database,
-  transactionId: string,
-): Promise<Transaction> {
-  return database.read(async context => {
-    const { openYear } = await selectCompany(context);
-    return selectTransaction(context, transactionId, openYear);
-  });
-}
-
 export function insertTransaction(
   database: Database,
   { customerId, ...input }: NewTransactionInput,

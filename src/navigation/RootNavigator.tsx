@@ -13,30 +13,38 @@ export function RootNavigator(): ReactNode {
   const dispatch = useAppDispatch();
   const status = useAppSelector(state => state.ledgerStatus);
   const { deviceLocale } = useServices();
+  const retryLaunch = (): Promise<void> => dispatch(launchLedger());
 
   switch (status) {
     case 'opening':
       return <OpeningScreen />;
     case 'open':
       return <LedgerNavigator />;
+    case 'newerDataVersion':
+      return <LaunchFailureScreen reason={status} onRetry={retryLaunch} />;
     case 'missing':
     case 'locked':
-      return (
-        <AppStack key={status} currencyCode={deviceLocale.currencyCode}>
-          {status === 'missing' ? (
-            <Stack.Screen name="Setup" component={SetupScreen} />
-          ) : (
-            <Stack.Screen name="Recovery" component={RecoveryScreen} />
-          )}
-        </AppStack>
-      );
-    case 'newerDataVersion':
     case 'failed':
       return (
-        <LaunchFailureScreen
-          reason={status}
-          onRetry={() => dispatch(launchLedger())}
-        />
+        <AppStack key={status} currencyCode={deviceLocale.currencyCode}>
+          {status === 'missing' && (
+            <Stack.Screen name="Setup" component={SetupScreen} />
+          )}
+          {status === 'locked' && (
+            <Stack.Screen name="Recovery" component={RecoveryScreen} />
+          )}
+          {status === 'failed' && (
+            <Stack.Screen name="LaunchFailure">
+              {({ navigation }) => (
+                <LaunchFailureScreen
+                  reason={status}
+                  onRetry={retryLaunch}
+                  onImportBackup={() => navigation.navigate('BackupRestore')}
+                />
+              )}
+            </Stack.Screen>
+          )}
+        </AppStack>
       );
   }
 }

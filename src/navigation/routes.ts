@@ -13,6 +13,7 @@ export type TabParams = {
 export type StackParams = {
   Setup: undefined;
   Recovery: undefined;
+  LaunchFailure: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   CustomerDetail: { customerId: string; savedTransactionId?: string };
   NewCustomer: { name: string } | undefined;

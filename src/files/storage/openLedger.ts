@@ -1,3 +1,4 @@
+import { selectCompany } from '../../database/company';
 import { type Database, openDatabase } from '../../database/database';
 import { migrateDatabase } from '../../database/migrations';
 import { AppError } from '../../domain/appError';
@@ -62,6 +63,8 @@ export async function openLedger(
 
   try {
     await migrateDatabase(database);
+    // A damaged company row must fail here, where the user is offered a restore.
+    await database.read(selectCompany);
     return { status: 'open', database };
   } catch (error) {
     await attemptCleanup(database.close);

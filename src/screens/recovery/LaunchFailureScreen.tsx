@@ -28,11 +28,13 @@ const REASONS = {
 interface LaunchFailureScreenProps {
   reason: keyof typeof REASONS;
   onRetry(): unknown;
+  onImportBackup?(): void;
 }
 
 export function LaunchFailureScreen({
   reason,
   onRetry,
+  onImportBackup,
 }: LaunchFailureScreenProps): ReactNode {
   const { t } = useTranslation();
   const retryAction = useAsyncAction(async () => onRetry());
@@ -40,11 +42,21 @@ export function LaunchFailureScreen({
   return (
     <ScrollScreen
       footer={
-        <Button
-          label={t('common.tryAgain')}
-          isBusy={retryAction.isRunning}
-          onPress={retryAction.run}
-        />
+        <>
+          <Button
+            label={t('common.tryAgain')}
+            isBusy={retryAction.isRunning}
+            onPress={retryAction.run}
+          />
+          {onImportBackup && (
+            <Button
+              label={t('recovery.importBackup')}
+              variant="text"
+              isDisabled={retryAction.isRunning}
+              onPress={onImportBackup}
+            />
+          )}
+        </>
       }
     >
       <StateView

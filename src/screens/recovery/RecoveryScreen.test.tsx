@@ -72,6 +72,20 @@ test('a ledger from a newer version asks for an update', async () => {
   expect(screen.getByRole('heading', { name: 'Update Saldora' })).toBeVisible();
 });
 
+test('a ledger without a readable company offers to import a backup', async () => {
+  await renderApp({
+    services: await createDevice(database =>
+      database.write(({ execute }) => execute('DELETE FROM company')),
+    ),
+  });
+
+  await pressButton('Import a backup');
+
+  expect(
+    screen.getByRole('button', { name: 'Choose backup file' }),
+  ).toBeVisible();
+});
+
 test('Try again recovers from an unexpected launch error', async () => {
   const services = await createDevice();
   jest

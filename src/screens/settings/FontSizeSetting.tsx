@@ -2,7 +2,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import type { FontSizeRange } from '../../domain/preferences';
@@ -28,6 +28,12 @@ export function FontSizeSetting({
 }: FontSizeSettingProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+
+  function changeFontSize(fontSize: number): void {
+    onChange(fontSize);
+    AccessibilityInfo.announceForAccessibility(String(fontSize));
+  }
+
   return (
     <>
       <SettingRow label={label}>
@@ -36,11 +42,11 @@ export function FontSizeSetting({
           variant="filled"
           accessibilityLabel={t('settings.decrease', { setting: label })}
           isDisabled={value <= range.minimum}
-          onPress={() => onChange(value - 1)}
+          onPress={() => changeFontSize(value - 1)}
         />
         <AppText
           aria-label={`${label}: ${value}`}
-          aria-live="polite"
+
           weight="bold"
           isCentered
           isTabular
@@ -53,7 +59,7 @@ export function FontSizeSetting({
           variant="filled"
           accessibilityLabel={t('settings.increase', { setting: label })}
           isDisabled={value >= range.maximum}
-          onPress={() => onChange(value + 1)}
+          onPress={() => changeFontSize(value + 1)}
         />
       </SettingRow>
       <View

@@ -85,6 +85,7 @@ export function AmountCard({
         <AppTextInput
           ref={field.ref}
           aria-label={t('ledger.amount')}
+          accessibilityHint={fieldState.error?.message}
           value={field.value}
           placeholder={placeholder}
           onChangeText={field.onChange}

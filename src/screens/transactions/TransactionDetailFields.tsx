@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FieldRow } from '../../components/FieldRow';
@@ -19,14 +19,23 @@ export function TransactionDetailFields({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { openYear } = useCompany();
-  const currentYear = getYearOfDate(useToday());
+  const today = useToday();
+  const currentYear = getYearOfDate(today);
   const { field, fieldState } = useController({
     control: form.control,
     name: 'date',
   });
+
+  // The default date applies again once the user has closed or reopened the year.
+  useEffect(() => {
+    if (field.value === '' && currentYear === openYear) {
+      form.setValue('date', today, { shouldValidate: true });
+    }
+  }, [currentYear, field.value, form, openYear, today]);
+
   return (
     <>
-      {field.value === '' && currentYear !== openYear && (
+      {field.value === '' && (
         <Notice
           tone="warning"
           message={t(

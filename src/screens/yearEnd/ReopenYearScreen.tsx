@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Notice } from '../../components/Notice';
 import { showToast } from '../../components/ToastHost';
-import { useReturnToCustomers } from '../../hooks/useReturnToCustomers';
+
 import type { ScreenProps } from '../../navigation/routes';
 import { useReopenFiscalYearMutation } from '../../store/api/yearEnd';
+import { useYearEndExit } from './useYearEndExit';
 import { YearConfirmationScreen } from './YearConfirmationScreen';
 import { YearTransitionCard } from './YearTransitionCard';
 
@@ -16,12 +17,12 @@ export function ReopenYearScreen({
   const { t } = useTranslation();
   const { year } = route.params;
   const nextYear = year + 1;
-  const returnToCustomers = useReturnToCustomers();
+  const { exit } = useYearEndExit();
   const [reopenFiscalYear] = useReopenFiscalYearMutation();
 
   async function reopenYear(): Promise<void> {
     await reopenFiscalYear(year).unwrap();
-    returnToCustomers();
+    exit();
     showToast(t('reopenYear.reopened', { year }));
   }
 

@@ -8,7 +8,7 @@ import { StateView } from '../../components/StateView';
 import { ValueRow } from '../../components/ValueRow';
 import type { YearClosing } from '../../domain/types';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useReturnToCustomers } from '../../hooks/useReturnToCustomers';
+import { useYearEndExit } from './useYearEndExit';
 
 export function YearEndResult({
   closing: { year, customerCount, netTotalMinor },
@@ -17,16 +17,9 @@ export function YearEndResult({
 }): ReactNode {
   const { t } = useTranslation();
   const { formatAmount, formatNumber } = useFormatter();
-  const returnToCustomers = useReturnToCustomers();
+  const { label, exit } = useYearEndExit();
   return (
-    <ScrollScreen
-      footer={
-        <Button
-          label={t('yearEnd.goToCustomers')}
-          onPress={returnToCustomers}
-        />
-      }
-    >
+    <ScrollScreen footer={<Button label={label} onPress={exit} />}>
       <StateView
         icon={Check}
         title={t('yearEnd.resultTitle', { year: year + 1 })}

@@ -94,6 +94,25 @@ test('a failed transfer says so and leaves the year open', async () => {
   ).toBeVisible();
 });
 
+test('closing from a transaction form returns to its input, dated today', async () => {
+  await renderLedger({
+    company: { openYear: 2026 },
+    seed: database => insertTestCustomer(database, 'Harbor Café'),
+  });
+  await openCustomer('Harbor Café');
+  await pressButton('Add transaction');
+  await fillField('Amount', '42');
+  await pressButton(/^Your books are still in 2026/);
+  await confirmClosing();
+
+  await pressButton('Back to your transaction');
+  await pressButton('Save');
+
+  expect(getStatementRows()).toEqual([
+    'Invoice issued, Jun 14, Debit 42.00, Balance 42.00',
+  ]);
+});
+
 describe('reopening', () => {
   beforeEach(async () => {
     await renderLedger({

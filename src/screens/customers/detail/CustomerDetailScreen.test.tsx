@@ -5,6 +5,7 @@ import { closeFiscalYear } from '../../../database/yearEnd';
 import { insertTestCustomer } from '../../../../test/createTestDatabase';
 import { renderLedger } from '../../../../test/renderLedger';
 import {
+  addTransaction,
   flushUpdates,
   getStatementRows,
   openCustomer,
@@ -42,6 +43,16 @@ test('amounts that cancel out show Settled without a minus sign', async () => {
 
   expect(screen.getByText('Settled')).toBeVisible();
   expect(screen.getByText('€0.00')).toBeVisible();
+});
+
+test('a failed refresh shows an error in place of the previous balance', async () => {
+  const { failStatements } = await renderDetail([['2027-01-05', 10000]]);
+  failStatements(/AS taxNumber/);
+
+  await addTransaction('Invoice issued', '5');
+
+  expect(screen.getByText('Something went wrong')).toBeVisible();
+  expect(screen.queryByText('€100.00')).toBeNull();
 });
 
 test('a token payment does not move the unpaid date', async () => {

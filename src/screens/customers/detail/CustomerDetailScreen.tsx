@@ -8,6 +8,7 @@ import { ButtonRow } from '../../../components/ButtonRow';
 import { IconButton } from '../../../components/IconButton';
 import { Screen, ScreenFooter } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
+import { convertToFailure } from '../../../domain/failure';
 import { getSettlingPaymentType } from '../../../domain/owedAmount';
 import type { Customer, EntryType } from '../../../domain/types';
 import { useCompany } from '../../../hooks/useCompany';
@@ -25,7 +26,11 @@ export function CustomerDetailScreen(
 ): ReactNode {
   const { openYear } = useCompany();
   const customerQuery = useGetCustomerQuery(props.route.params.customerId);
-  if (!customerQuery.currentData) {
+  // After a deletion the customer is not found, and the screen stays as it is while it closes.
+  const hasFailed =
+    customerQuery.isError &&
+    convertToFailure(customerQuery.error).code !== 'customerNotFound';
+  if (hasFailed || !customerQuery.currentData) {
     return <PendingScreen query={customerQuery} />;
   }
   // The key resets the filter when another year opens.

@@ -36,18 +36,20 @@ export function StatementColumnHeader(): ReactNode {
         isLast={false}
         style={{ backgroundColor: colors.surfaceMuted }}
       >
-        <View style={[styles.row, styles.amountLine]}>
-          {columns.map(({ label, style }) => (
-            <View key={label} style={style}>
-              <AppText
-                size={fontSize * SECONDARY_FONT_RATIO}
-                weight="semiBold"
-                color="textMuted"
-              >
-                {label}
-              </AppText>
-            </View>
-          ))}
+        <View style={styles.row}>
+          <View style={styles.amountLine}>
+            {columns.map(({ label, style }) => (
+              <View key={label} style={style}>
+                <AppText
+                  size={fontSize * SECONDARY_FONT_RATIO}
+                  weight="semiBold"
+                  color="textMuted"
+                >
+                  {label}
+                </AppText>
+              </View>
+            ))}
+          </View>
         </View>
       </CardSegment>
     </View>

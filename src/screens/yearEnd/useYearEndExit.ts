@@ -1,0 +1,25 @@
+import {
+  StackActions,
+  useNavigation,
+  useNavigationState,
+} from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useReturnToCustomers } from '../../hooks/useReturnToCustomers';
+
+/** Leads to Customers, or back to the transaction form that linked here and still holds input. */
+export function useYearEndExit(): { label: string; exit(): void } {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const returnToCustomers = useReturnToCustomers();
+  const formRoute = useNavigationState(state =>
+    state.routes.find(route => route.name === 'TransactionForm'),
+  );
+  if (!formRoute) {
+    return { label: t('yearEnd.goToCustomers'), exit: returnToCustomers };
+  }
+  return {
+    label: t('yearEnd.backToTransaction'),
+    exit: () =>
+      navigation.dispatch(StackActions.popTo(formRoute.name, formRoute.params)),
+  };
+}
