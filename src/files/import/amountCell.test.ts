@@ -51,6 +51,8 @@ describe('a text cell', () => {
     ['140,00 (A)', ',', 'amountUnreadable'],
     ['12%', '.', 'amountUnreadable'],
     ['1.2E+05', '.', 'amountUnreadable'],
+    ['415 20', '.', 'amountUnreadable'],
+    ['100\n200', '.', 'amountUnreadable'],
     ['10-20', '.', 'amountUnreadable'],
     ['-(5)', '.', 'amountUnreadable'],
     ['14.06.2027', ',', 'amountUnreadable'],

@@ -31,6 +31,8 @@ const SIGN_CHARACTERS = /[-+()]/g;
 const NEGATIVE_FORMS = ['-#', '#-', '(#)'];
 const POSITIVE_FORMS = ['#', '+#', '#+'];
 const AMBIGUOUS_DIGITS = /^[1-9]\d{0,2}[.,]\d{3}$/;
+// A space groups three digits. Any other gap separates two numbers, as in "415 20".
+const TWO_NUMBERS = /\d\s+(?!\d{3}(?!\d))\d|\d\s*\n\s*\d/;
 const NOISE_TOLERANCE = 1e-6;
 
 /** Returns null unless `text` is one number with at most one sign and one currency mark. */
@@ -39,7 +41,7 @@ function splitAmountText({
   isError,
   isNotAmount,
 }: Cell): AmountText | null {
-  if (isError || isNotAmount) {
+  if (isError || isNotAmount || TWO_NUMBERS.test(text)) {
     return null;
   }
   if (PLAIN_AMOUNT.test(text)) {

@@ -19,7 +19,7 @@ import {
 } from '../../files/import/importFields';
 import { getColumnLetter, type SheetColumn } from '../../files/import/sheet';
 import { joinWithDot } from '../../i18n/bidirectionalText';
-import { formatCellText, shortenText } from './cellText';
+import { formatCellText } from './cellText';
 import type { MappingFieldProps } from './SourceFields';
 
 const FIELD_ICONS: Record<ImportField, LucideIcon> = {
@@ -54,7 +54,7 @@ export function ColumnRows({
       return {
         value: columnIndex,
         label: header
-          ? joinWithDot([letter, shortenText(header)])
+          ? joinWithDot([letter, formatCellText(header)])
           : t('customerImport.column', { letter }),
         description: sample && formatCellText(sample),
       };

@@ -10,7 +10,7 @@ import type { CustomerRow, SkippedRow } from '../../files/import/importPreview';
 import { useFormatter } from '../../hooks/useFormatter';
 import { SPACING } from '../../theme/metrics';
 import { CustomerIdentity } from '../shared/CustomerIdentity';
-import { formatCellText, shortenText } from './cellText';
+import { formatCellText } from './cellText';
 
 /** Causes that leave nothing for the user to correct. */
 const HARMLESS_CAUSE_CODES: SkipCause['code'][] = [
@@ -54,7 +54,7 @@ export function SkippedRowContent({
           tone={HARMLESS_CAUSE_CODES.includes(code) ? 'neutral' : 'warning'}
         />
         <AppText weight="semiBold" numberOfLines={1} style={styles.name}>
-          {name && shortenText(name)}
+          {name && formatCellText(name)}
         </AppText>
       </View>
       <AppText size="label" color="textMuted">

@@ -1,3 +1,4 @@
+import Circle from 'lucide-react-native/icons/circle';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OptionSheet } from '../../components/OptionSheet';
@@ -32,6 +33,8 @@ export function SeparatorSheet({
     const result = parseAmountCell({ text: sample }, value);
     return {
       value,
+      // With nothing selected yet, the icon shows that the rows are choices.
+      icon: separator === null ? Circle : undefined,
       label: t(SEPARATOR_LABEL_KEYS[value]),
       description:
         'amountMinor' in result

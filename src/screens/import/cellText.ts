@@ -1,7 +1,6 @@
 const MAX_CHARACTER_COUNT = 48;
 
-/** Fits a cell of any length into one short line. */
-export function shortenText(text: string): string {
+function shortenText(text: string): string {
   const characters = [
     ...text.slice(0, 4 * MAX_CHARACTER_COUNT).replace(/\s+/g, ' '),
   ];
@@ -10,7 +9,7 @@ export function shortenText(text: string): string {
     : characters.join('');
 }
 
-/** Like `shortenText`, in the cell's own direction whatever the sentence around it. */
+/** Fits a cell into one short line, in its own direction whatever the sentence around it. */
 export function formatCellText(text: string): string {
   return `\u2068${shortenText(text)}\u2069`;
 }
