@@ -53,7 +53,7 @@ export function SkippedRowContent({
           label={t('customerImport.row', { rowNumber })}
           tone={HARMLESS_CAUSE_CODES.includes(code) ? 'neutral' : 'warning'}
         />
-        <AppText weight="semiBold" numberOfLines={1} style={styles.name}>
+        <AppText weight="semiBold" style={styles.name}>
           {name && formatCellText(name)}
         </AppText>
       </View>
