@@ -34,20 +34,25 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const { colors, isRightToLeft } = useTheme();
-  const [trackWidth, setTrackWidth] = useState(0);
-  const segmentWidth = trackWidth / segments.length;
+  // Segments share the spare width, so a long label widens its own segment.
+  const [widthByValue, setWidthByValue] = useState<
+    Partial<Record<Value, number>>
+  >({});
+  const selectedWidth = widthByValue[value];
   const selectedIndex = segments.findIndex(segment => segment.value === value);
+  const offset = segments
+    .slice(0, selectedIndex)
+    .reduce((sum, segment) => sum + (widthByValue[segment.value] ?? 0), 0);
   return (
     <View
       role="radiogroup"
       aria-label={accessibilityLabel}
       style={[styles.track, { backgroundColor: colors.surfaceMuted }]}
-      onLayout={event => setTrackWidth(event.nativeEvent.layout.width)}
     >
-      {trackWidth > 0 && selectedIndex >= 0 && (
+      {selectedWidth !== undefined && (
         <Indicator
-          width={segmentWidth}
-          offset={selectedIndex * segmentWidth * (isRightToLeft ? -1 : 1)}
+          width={selectedWidth}
+          offset={isRightToLeft ? -offset : offset}
         />
       )}
       {segments.map(segment => (
@@ -58,6 +63,12 @@ export function SegmentedControl<Value extends string>({
           aria-checked={segment.value === value}
           onPress={() => onChange(segment.value)}
           style={styles.segment}
+          onLayout={({ nativeEvent: { layout } }) =>
+            setWidthByValue(widths => ({
+              ...widths,
+              [segment.value]: layout.width,
+            }))
+          }
         >
           <AppText
             size="label"
@@ -83,13 +94,14 @@ function Indicator({
 }): ReactNode {
   const { colors } = useTheme();
   const slideStyle = useAnimatedStyle(() => ({
+    width: withTiming(width, { duration: ANIMATION_DURATION_MS }),
     transform: [
       { translateX: withTiming(offset, { duration: ANIMATION_DURATION_MS }) },
     ],
   }));
   return (
     <View style={styles.indicatorTrack}>
-      <Animated.View style={[{ width }, slideStyle]}>
+      <Animated.View style={slideStyle}>
         <View
           style={[styles.indicator, { backgroundColor: colors.surfaceRaised }]}
         />
@@ -100,7 +112,13 @@ function Indicator({
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: RADIUS.input },
-  segment: { flex: 1, justifyContent: 'center', padding: 6 },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: 6,
+  },
   indicatorTrack: { position: 'absolute', inset: 0, flexDirection: 'row' },
   indicator: {
     flex: 1,

@@ -2,6 +2,11 @@ import { Buffer } from 'buffer';
 
 export type ExportFormat = 'xlsx' | 'pdf';
 
+export const MIME_TYPES: Record<ExportFormat, string> = {
+  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+  pdf: 'application/pdf',
+};
+
 const MAX_FILE_NAME_BYTE_COUNT = 255;
 const WORD_PATTERN = /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu;
 

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { ErrorDetails } from '../domain/appError';
 import type { Failure } from '../domain/failure';
-import { en } from './translations';
+import en from './locales/en.json';
 
 export type ErrorMessageCode = keyof typeof en.errors;
 

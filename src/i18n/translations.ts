@@ -1,10 +1,9 @@
 import type { ResourceKey } from 'i18next';
 import type { Language } from '../domain/preferences';
-import importDraft from './drafts/import.json';
-import reportsDraft from './drafts/reports.json';
+
 import ar from './locales/ar.json';
 import de from './locales/de.json';
-import english from './locales/en.json';
+import en from './locales/en.json';
 import es from './locales/es.json';
 import fr from './locales/fr.json';
 import it from './locales/it.json';
@@ -12,8 +11,6 @@ import ja from './locales/ja.json';
 import ru from './locales/ru.json';
 import tr from './locales/tr.json';
 import zh from './locales/zh.json';
-
-export const en = { ...english, ...importDraft, ...reportsDraft };
 
 export const TRANSLATIONS: Record<Language, ResourceKey> = {
   tr,

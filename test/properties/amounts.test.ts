@@ -3,7 +3,7 @@ import { parseAmountMinor } from '../../src/domain/amountInput';
 import { MAX_AMOUNT_MINOR } from '../../src/domain/limits';
 import { LANGUAGES } from '../../src/domain/preferences';
 import { createFormatter } from '../../src/i18n/formatter';
-import { en } from '../../src/i18n/translations';
+import en from '../../src/i18n/locales/en.json';
 
 const PARAMETERS = { seed: 20270110, numRuns: 300 };
 const REGION_CODES = [

@@ -1,3 +1,4 @@
+import { utils, write } from '@e965/xlsx';
 import fc from 'fast-check';
 import {
   importCustomers,
@@ -79,6 +80,40 @@ test('any file adds the totals of its preview, or is refused by name and changes
       }
     }),
     { seed: SEED, numRuns: 200 },
+  );
+});
+
+test('a compressed workbook with one flipped bit reads the same or is refused by name', () => {
+  const rows = [
+    ['Name', 'Balance'],
+    ...Array.from({ length: 40 }, (_, index) => [
+      `Shop ${index}`,
+      index * 13.5,
+    ]),
+  ];
+  const bytes = Buffer.from(
+    write(utils.book_new(utils.aoa_to_sheet(rows)), {
+      type: 'array',
+      compression: true,
+    }),
+  );
+  const expectedSheets = parseSpreadsheet('customers.xlsx', bytes).sheets;
+
+  fc.assert(
+    fc.property(fc.nat(bytes.length - 1), fc.nat(7), (byteIndex, bitIndex) => {
+      const damagedBytes = Buffer.from(bytes);
+      // eslint-disable-next-line no-bitwise
+      damagedBytes[byteIndex] ^= 1 << bitIndex;
+      let outcome;
+      try {
+        outcome = parseSpreadsheet('customers.xlsx', damagedBytes).sheets;
+      } catch (error) {
+        outcome = error.code;
+      }
+
+      expect([expectedSheets, ...IMPORT_ERROR_CODES]).toContainEqual(outcome);
+    }),
+    { seed: SEED, numRuns: 500 },
   );
 });
 

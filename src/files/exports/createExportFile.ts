@@ -8,7 +8,7 @@ import { formatLocalDate } from '../../domain/dates';
 import {
   buildReportFileName,
   buildStatementFileName,
-  type ExportFormat,
+  MIME_TYPES,
 } from '../../domain/fileNames';
 import type { StatementQuery } from '../../domain/types';
 import type { OutputFile, Services } from '../../services/types';
@@ -21,11 +21,6 @@ import { buildStatementHtml } from './pdf/statementHtml';
 import { buildStatusReportHtml } from './pdf/statusReportHtml';
 import { getYearToDateEnd, type CustomerStatement } from './statementContent';
 import { buildStatementWorkbook } from './statementWorkbook';
-
-const MIME_TYPES: Record<ExportFormat, string> = {
-  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
-  pdf: 'application/pdf',
-};
 
 export interface ExportFile extends OutputFile {
   name: string;

@@ -4,6 +4,9 @@ import { ImportError } from './importError';
 export const MAX_FILE_MEGABYTES = 5;
 const MAX_FILE_BYTE_COUNT = MAX_FILE_MEGABYTES * 1024 * 1024;
 
+// A full sheet of 20,000 rows and 30 columns inflates to about 25 MB.
+const MAX_INFLATED_BYTE_COUNT = 64 * 1024 * 1024;
+
 /** The header row is one of this many first non-empty rows. */
 export const HEADER_SEARCH_ROW_COUNT = 30;
 
@@ -16,6 +19,15 @@ export function assertByteCount(byteCount: number): void {
     throw new ImportError(
       'fileTooLarge',
       `byteCount must not exceed ${MAX_FILE_BYTE_COUNT}, received ${byteCount}`,
+    );
+  }
+}
+
+export function assertInflatedByteCount(byteCount: number): void {
+  if (byteCount > MAX_INFLATED_BYTE_COUNT) {
+    throw new ImportError(
+      'fileTooLarge',
+      `The inflated byteCount must not exceed ${MAX_INFLATED_BYTE_COUNT}, received ${byteCount}`,
     );
   }
 }

@@ -6,8 +6,8 @@ import { isCompoundFile, isZipArchive } from './fileSignatures';
 import { detectHeaderRow } from './headerRow';
 import { ImportError } from './importError';
 import { assertByteCount, assertRowCount } from './importLimits';
-import type * as CsvReader from './readCsv';
-import type * as WorkbookReader from './readWorkbook';
+import { readCsv } from './readCsv';
+import { readWorkbook } from './readWorkbook';
 import { getDataRows, type Sheet } from './sheet';
 
 export interface Spreadsheet {
@@ -21,7 +21,6 @@ export interface Spreadsheet {
 // Some document providers report a name without an extension.
 const TEXT_FILE_NAME = /\.(csv|tsv|txt)$|^[^.]*$/i;
 
-// Each reader is required on first use, which keeps its library out of the launch.
 function readSheets(fileName: string, bytes: Uint8Array): Sheet[] {
   if (bytes.length === 0) {
     return [];
@@ -31,11 +30,9 @@ function readSheets(fileName: string, bytes: Uint8Array): Sheet[] {
     isCompoundFile(bytes) ||
     /\.xlsx$/i.test(fileName)
   ) {
-    const { readWorkbook }: typeof WorkbookReader = require('./readWorkbook');
     return readWorkbook(bytes);
   }
   if (TEXT_FILE_NAME.test(fileName)) {
-    const { readCsv }: typeof CsvReader = require('./readCsv');
     return [readCsv(fileName, bytes)];
   }
   throw new ImportError('unsupportedFile', 'The file must be .xlsx or .csv');

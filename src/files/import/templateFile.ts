@@ -1,12 +1,12 @@
 import type { TFunction } from 'i18next';
+import { MIME_TYPES } from '../../domain/fileNames';
 import type { FileSystem, OutputFile } from '../../services/types';
-import type * as TemplateWorkbook from './templateWorkbook';
+import { buildTemplate } from './templateWorkbook';
 
 export function getTemplateFile({ exportDirectory }: FileSystem): OutputFile {
   return {
     path: `${exportDirectory}/customers_template.xlsx`,
-    mimeType:
-      'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+    mimeType: MIME_TYPES.xlsx,
   };
 }
 
@@ -15,10 +15,6 @@ export function writeTemplateFile(
   t: TFunction,
   isRightToLeft: boolean,
 ): Promise<void> {
-  // Required on first use, which keeps SheetJS out of the launch.
-  const {
-    buildTemplate,
-  }: typeof TemplateWorkbook = require('./templateWorkbook');
   return fileSystem.writeBytes(
     getTemplateFile(fileSystem).path,
     buildTemplate(t, isRightToLeft),

@@ -1,15 +1,14 @@
 import { CFB, utils } from '@e965/xlsx';
 import { Buffer } from 'buffer';
+import { unzipSync, zipSync, type Unzipped } from 'fflate';
 import { isCompoundFile } from './fileSignatures';
 import { ImportError } from './importError';
-import { assertRowCount, MAX_SHEET_ROW_COUNT } from './importLimits';
+import {
+  assertInflatedByteCount,
+  assertRowCount,
+  MAX_SHEET_ROW_COUNT,
+} from './importLimits';
 import { readZipChecksums } from './zipChecksums';
-
-/** The part of SheetJS's untyped `CFB.read` result that is used here. */
-interface Container {
-  FullPaths: string[];
-  FileIndex: { content?: Uint8Array }[];
-}
 
 const SHEET_PATH = /\/worksheets\/[^/]+\.xml$/i;
 const ROW_NUMBER = /^<row r="(\d+)"/;
@@ -30,7 +29,7 @@ function countHyperlinkCells(xml: string): number {
 
 /** Looks at the rows that exist, because a sheet's declared range can be wrong or absent. */
 function assertSheetSize(content: Uint8Array): void {
-  const xml = Buffer.from(content);
+  const xml = Buffer.from(content.buffer, content.byteOffset, content.length);
   // Decoding is slow, and the text from the last row on usually settles both checks.
   const xmlEnd = xml.toString('utf8', Math.max(0, xml.lastIndexOf('<row ')));
   const [, lastRowNumber = Infinity] = ROW_NUMBER.exec(xmlEnd) ?? [];
@@ -48,6 +47,18 @@ function assertSheetSize(content: Uint8Array): void {
   }
 }
 
+// SheetJS's own decompressor can loop forever on damaged data.
+function inflateEntries(bytes: Uint8Array): Unzipped {
+  let inflatedByteCount = 0;
+  return unzipSync(bytes, {
+    filter({ originalSize }) {
+      inflatedByteCount += originalSize;
+      assertInflatedByteCount(inflatedByteCount);
+      return true;
+    },
+  });
+}
+
 /**
  * Checks the archive and the limits before any cell is parsed. Returns the
  * archive without compression, so that SheetJS does not inflate it again.
@@ -59,22 +70,17 @@ export function inflateWorkbook(bytes: Uint8Array): Uint8Array {
       : new ImportError('unsupportedFile', 'The compound file is not .xlsx');
   }
   const expectedChecksums = readZipChecksums(bytes);
-  const container: Container = CFB.read(bytes, { type: 'array' });
-  const sheetEntries = container.FileIndex.filter((_, index) =>
-    SHEET_PATH.test(container.FullPaths[index] ?? ''),
+  const entries = inflateEntries(bytes);
+  const sheetEntries = Object.entries(entries).filter(([path]) =>
+    SHEET_PATH.test(path),
   );
   if (sheetEntries.length === 0) {
     throw new ImportError('unsupportedFile', 'The archive has no worksheet');
   }
-  for (const { content = new Uint8Array() } of sheetEntries) {
-    assertSheetSize(content);
-  }
+  sheetEntries.forEach(([, content]) => assertSheetSize(content));
 
-  // SheetJS computes checksums when it writes, and ignores them when it reads.
-  const inflatedBytes: Uint8Array = CFB.write(container, {
-    type: 'buffer',
-    fileType: 'zip',
-  });
+  // fflate computes checksums when it writes, and ignores them when it reads.
+  const inflatedBytes = zipSync(entries, { level: 0 });
   const checksums = readZipChecksums(inflatedBytes);
   if (checksums.some(checksum => !expectedChecksums.includes(checksum))) {
     throw new Error('An entry of the archive does not match its CRC-32');

@@ -15,7 +15,7 @@ import { getPointChange, type Analysis } from '../../domain/analysis';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 import { describeChange } from '../../i18n/analysisLabels';
-import { isolateText } from '../../i18n/isolateText';
+import { isolateText } from '../../i18n/bidirectionalText';
 import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
-import Download from 'lucide-react-native/icons/download';
+
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
-import Share2 from 'lucide-react-native/icons/share-2';
+
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
+
 import { ConfirmationSheet } from '../../components/Confirmation';
 import { FailureNotice } from '../../components/FailureNotice';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -20,6 +20,7 @@ import {
 } from '../../hooks/useFileDelivery';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useRecordBackupMutation } from '../../store/api/backupStatus';
+import { DeliveryButtons } from '../shared/DeliveryButtons';
 
 export function BackupReady({ backup }: { backup: CreatedBackup }): ReactNode {
   const { t } = useTranslation();
@@ -43,21 +44,9 @@ export function BackupReady({ backup }: { backup: CreatedBackup }): ReactNode {
               deliveredBy ? 'backupNotRecorded' : 'fileNotDelivered'
             }
           />
-          <ButtonRow
-            buttons={[
-              {
-                label: t('common.saveToFiles'),
-                icon: Download,
-                variant: 'secondary',
-                onPress: () => deliveryAction.run('save'),
-              },
-              {
-                label: t('common.share'),
-                icon: Share2,
-                variant: deliveredBy ? 'secondary' : 'primary',
-                onPress: () => deliveryAction.run('share'),
-              },
-            ]}
+          <DeliveryButtons
+            primaryMethod={deliveredBy ? null : 'save'}
+            onPress={deliveryAction.run}
           />
           {deliveredBy && (
             <Button label={t('common.done')} onPress={navigation.goBack} />

@@ -13,7 +13,7 @@ import { StateView } from '../../components/StateView';
 import { getExportFormat } from '../../files/exports/exportRequest';
 import type { ScreenProps } from '../../navigation/routes';
 import { ProgressScreen } from '../shared/ProgressScreen';
-import { DeliveryButtons } from './DeliveryButtons';
+import { ExportActions } from './ExportActions';
 import { PdfReady } from './PdfReady';
 import { useExportFile } from './useExportFile';
 
@@ -56,14 +56,14 @@ export function ExportScreen({
     );
   }
 
-  const deliveryButtons = <DeliveryButtons file={file} request={request} />;
+  const exportActions = <ExportActions file={file} request={request} />;
   if (format === 'pdf') {
-    return <PdfReady title={title} path={file.path} footer={deliveryButtons} />;
+    return <PdfReady title={title} path={file.path} footer={exportActions} />;
   }
   return (
     <ScrollScreen
       header={<ScreenHeader title={title} />}
-      footer={deliveryButtons}
+      footer={exportActions}
     >
       <StateView
         icon={FileSpreadsheet}

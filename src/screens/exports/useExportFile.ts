@@ -7,19 +7,13 @@ import { useCompany } from '../../hooks/useCompany';
 import { useLocalization } from '../../hooks/useLocalization';
 import { usePreference } from '../../hooks/usePreference';
 import { exportDocument } from '../../store/exports';
+import { waitForPaint } from '../shared/waitForPaint';
 
 interface ExportState {
   /** Null until the file has been written. */
   file: ExportFile | null;
   hasFailed: boolean;
   retry(): void;
-}
-
-// An animation frame callback runs before its frame is drawn; the timer runs after it.
-function waitForPaint(): Promise<void> {
-  return new Promise(resolve => {
-    requestAnimationFrame(() => setTimeout(resolve, 0));
-  });
 }
 
 /** Creates the file once the screen has mounted. */

@@ -1,3 +1,5 @@
+import { isolateText } from '../../i18n/bidirectionalText';
+
 const MAX_CHARACTER_COUNT = 48;
 
 function shortenText(text: string): string {
@@ -11,5 +13,5 @@ function shortenText(text: string): string {
 
 /** Fits a cell into one short line, in its own direction whatever the sentence around it. */
 export function formatCellText(text: string): string {
-  return `\u2068${shortenText(text)}\u2069`;
+  return isolateText(shortenText(text));
 }

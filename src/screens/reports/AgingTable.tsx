@@ -7,7 +7,7 @@ import { useLocalization } from '../../hooks/useLocalization';
 import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 import { SPACING } from '../../theme/metrics';
 import { estimateAmountWidth } from '../../theme/textWidth';
-import { useTableFontSizes } from './useTableFontSizes';
+import { useTableFontSizes } from '../../hooks/useTableFontSizes';
 
 const AVERAGE_LETTER_WIDTH_EM = 0.62;
 const RANGE_COLUMN_WIDTH_EM = 5.5;

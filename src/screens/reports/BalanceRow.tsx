@@ -5,41 +5,34 @@ import { StyleSheet, View } from 'react-native';
 import { AmountLine } from '../../components/AmountLine';
 import { AppText } from '../../components/AppText';
 import { CardSegment } from '../../components/Card';
+import { TableHeader } from '../../components/TableHeader';
 import { Touchable } from '../../components/Touchable';
 import { getBalanceDirection } from '../../domain/effects';
 import type { CustomerSummary } from '../../domain/types';
 import { useLocalization } from '../../hooks/useLocalization';
-import { isolateText } from '../../i18n/isolateText';
+import { isolateText } from '../../i18n/bidirectionalText';
 import { SPACING } from '../../theme/metrics';
-import { useTheme } from '../../theme/ThemeProvider';
 import { getBalanceColorName } from '../../theme/tones';
-import { useTableFontSizes } from './useTableFontSizes';
+import { useTableFontSizes } from '../../hooks/useTableFontSizes';
 
 export function BalanceColumnHeader(): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+
   const { secondaryFontSize } = useTableFontSizes();
   const textProps = {
     size: secondaryFontSize,
     weight: 'semiBold',
     color: 'textMuted',
   } as const;
-  // The outer view hides the rows that scroll behind the rounded corners.
   return (
-    <View style={{ backgroundColor: colors.background }}>
-      <CardSegment
-        isFirst
-        isLast={false}
-        style={{ backgroundColor: colors.surfaceMuted }}
-      >
-        <View style={styles.row}>
-          <AmountLine
-            label={<AppText {...textProps}>{t('documents.customer')}</AppText>}
-            amount={<AppText {...textProps}>{t('ledger.balance')}</AppText>}
-          />
-        </View>
-      </CardSegment>
-    </View>
+    <TableHeader>
+      <View style={styles.row}>
+        <AmountLine
+          label={<AppText {...textProps}>{t('documents.customer')}</AppText>}
+          amount={<AppText {...textProps}>{t('ledger.balance')}</AppText>}
+        />
+      </View>
+    </TableHeader>
   );
 }
 

@@ -14,7 +14,7 @@ import { LineChart } from '../../../components/charts/LineChart';
 import { calculateLineChartLayout } from '../../../components/charts/lineChartLayout';
 import type { Analysis } from '../../../domain/analysis';
 import { isRightToLeftLanguage } from '../../../domain/preferences';
-import { isolateText } from '../../../i18n/isolateText';
+import { isolateText } from '../../../i18n/bidirectionalText';
 import type { DocumentContext } from '../documentContext';
 import { getPageColors } from './page';
 

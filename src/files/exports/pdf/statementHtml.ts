@@ -1,6 +1,8 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { isolateLeftToRight } from '../../../i18n/bidirectionalText';
-import { isolateText } from '../../../i18n/isolateText';
+import {
+  isolateLeftToRight,
+  isolateText,
+} from '../../../i18n/bidirectionalText';
 import {
   describeClosingBalance,
   getStatementHeadings,

@@ -4,55 +4,46 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { AppText } from '../../../components/AppText';
 import { CardSegment } from '../../../components/Card';
+import { TableHeader } from '../../../components/TableHeader';
 import { Touchable } from '../../../components/Touchable';
 import type {
   StatementRow,
   StatementTransactionRow,
 } from '../../../domain/types';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { usePreference } from '../../../hooks/usePreference';
+import { useTableFontSizes } from '../../../hooks/useTableFontSizes';
 import { joinWithDot } from '../../../i18n/bidirectionalText';
 import { getStatementRowLabels } from '../../../i18n/statementLabels';
 import { SPACING } from '../../../theme/metrics';
-import { useTheme } from '../../../theme/ThemeProvider';
 import { getBalanceColorName } from '../../../theme/tones';
-
-const SECONDARY_FONT_RATIO = 0.88;
 
 export function StatementColumnHeader(): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  const [fontSize] = usePreference('tableFontSize');
+
+  const { secondaryFontSize } = useTableFontSizes();
   const columns = [
     { label: t('ledger.debit'), style: styles.debitCell },
     { label: t('ledger.credit'), style: styles.creditHeaderCell },
     { label: t('ledger.balance'), style: styles.balanceCell },
   ];
-  // The outer view hides the rows that scroll behind the rounded corners.
   return (
-    <View style={{ backgroundColor: colors.background }}>
-      <CardSegment
-        isFirst
-        isLast={false}
-        style={{ backgroundColor: colors.surfaceMuted }}
-      >
-        <View style={styles.row}>
-          <View style={styles.amountLine}>
-            {columns.map(({ label, style }) => (
-              <View key={label} style={style}>
-                <AppText
-                  size={fontSize * SECONDARY_FONT_RATIO}
-                  weight="semiBold"
-                  color="textMuted"
-                >
-                  {label}
-                </AppText>
-              </View>
-            ))}
-          </View>
+    <TableHeader>
+      <View style={styles.row}>
+        <View style={styles.amountLine}>
+          {columns.map(({ label, style }) => (
+            <View key={label} style={style}>
+              <AppText
+                size={secondaryFontSize}
+                weight="semiBold"
+                color="textMuted"
+              >
+                {label}
+              </AppText>
+            </View>
+          ))}
         </View>
-      </CardSegment>
-    </View>
+      </View>
+    </TableHeader>
   );
 }
 
@@ -71,8 +62,7 @@ function Row({
 }: StatementTableRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatDayAndMonth, formatTableAmount } = useFormatter();
-  const [fontSize] = usePreference('tableFontSize');
-  const secondaryFontSize = fontSize * SECONDARY_FONT_RATIO;
+  const { fontSize, secondaryFontSize } = useTableFontSizes();
   const labels = getStatementRowLabels(t, row);
   const details = joinWithDot([labels.documentNumber, labels.description]);
   const date = formatDayAndMonth(row.date);

@@ -1,4 +1,4 @@
-import { usePreference } from '../../hooks/usePreference';
+import { usePreference } from './usePreference';
 
 const SECONDARY_FONT_RATIO = 0.88;
 

@@ -1,0 +1,37 @@
+import Download from 'lucide-react-native/icons/download';
+import Share2 from 'lucide-react-native/icons/share-2';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ButtonProps } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import type { DeliveryMethod } from '../../hooks/useFileDelivery';
+
+interface DeliveryButtonsProps {
+  primaryMethod: DeliveryMethod | null;
+  onPress(method: DeliveryMethod): void;
+}
+
+export function DeliveryButtons({
+  primaryMethod,
+  onPress,
+}: DeliveryButtonsProps): ReactNode {
+  const { t } = useTranslation();
+  const getMethodProps = (
+    method: DeliveryMethod,
+  ): Pick<ButtonProps, 'variant' | 'onPress'> => ({
+    variant: method === primaryMethod ? 'primary' : 'secondary',
+    onPress: () => onPress(method),
+  });
+  return (
+    <ButtonRow
+      buttons={[
+        {
+          label: t('common.saveToFiles'),
+          icon: Download,
+          ...getMethodProps('save'),
+        },
+        { label: t('common.share'), icon: Share2, ...getMethodProps('share') },
+      ]}
+    />
+  );
+}
