@@ -6,6 +6,7 @@ import type { ServiceFault } from './serviceFaults';
 const OUTPUT_DIRECTORY = join(__dirname, '../../screenshots');
 const LAUNCH_TIMEOUT_MS = 120_000;
 const SETTLE_DELAY_MS = 500;
+const TOAST_DURATION_MS = 2500;
 
 type Role = 'button' | 'radio' | 'tab';
 
@@ -70,6 +71,10 @@ export class AppDriver {
     await (
       await fileChooser
     ).setFiles({ name, buffer, mimeType: 'application/octet-stream' });
+  }
+
+  waitForToastToHide(): Promise<void> {
+    return this.page.waitForTimeout(TOAST_DURATION_MS);
   }
 
   async scrollDown(distance: number): Promise<void> {

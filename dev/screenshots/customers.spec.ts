@@ -51,7 +51,7 @@ test('customer form', async ({ app }) => {
   await app.capture('detail-delete-permanently');
   await app.closeSheet();
   await app.scrollDown(600);
-  await app.page.waitForTimeout(2000);
+  await app.waitForToastToHide();
   await app.capture('detail-large-amount-table');
   await app.press(t('ledger.transactionType.openingBalance'));
   await app.press(t('common.edit'));
@@ -61,6 +61,7 @@ test('customer form', async ({ app }) => {
   await app.press(t('common.delete'));
   await app.capture('detail-delete-transaction');
   await app.press(t('transactionDetail.deleteConfirm'));
+  await app.waitForToastToHide();
   await app.capture('detail-empty-year', t('customerDetail.emptyYearTitle'));
   await app.press(t('dateRange.all'));
   await app.press(t('dateRange.lastMonth'));
@@ -104,6 +105,7 @@ test('deleted customer', async ({ app }) => {
   await app.press(t('customerDeletion.confirmKeepingRecords'));
   await app.press(t('customerList.addNamed', { name: 'Harbor Café' }));
   await app.press(t('common.save'));
+  await app.waitForToastToHide();
   await app.capture('customer-form-deleted-duplicate');
   await app.press(t('common.close'));
   await app.press(t('tabs.settings'), 'tab');
@@ -127,5 +129,6 @@ test('transaction form @main', async ({ app }) => {
   await app.capture('transaction-saved', t('transactionForm.saved'));
   await app.press(t('ledger.transactionType.invoiceIssued'));
   await app.press(t('common.edit'));
+  await app.waitForToastToHide();
   await app.capture('transaction-edit');
 });

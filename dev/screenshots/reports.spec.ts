@@ -31,6 +31,7 @@ test('a negative, flat series with a large amount', async ({ app }) => {
   await app.press(t('ledger.direction.weOwe'), 'radio');
   await app.press(t('common.save'));
   await app.pressBack();
+  await app.waitForToastToHide();
   await app.capture('customers-large-amount');
   await app.press(t('tabs.analysis'), 'tab');
   await app.capture('analysis-flat-negative', t('analysis.topCustomers'));

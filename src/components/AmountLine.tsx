@@ -25,6 +25,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: SPACING.sm,
   },
-  label: { flexGrow: 1, flexBasis: '45%', alignItems: 'flex-start' },
+  label: { flexGrow: 1, maxWidth: '100%', alignItems: 'flex-start' },
   amount: { marginStart: 'auto', maxWidth: '100%' },
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
+import { isolateLeftToRightLines } from '../i18n/bidirectionalText';
 import type { ColorName } from '../theme/colors';
 import type { FontWeight } from '../theme/fonts';
 import { FONT_SIZE } from '../theme/metrics';
@@ -22,6 +23,7 @@ export function AppText({
   isCentered = false,
   isTabular = false,
   style,
+  children,
   ...textProps
 }: AppTextProps): ReactNode {
   const { colors, fonts, isRightToLeft } = useTheme();
@@ -41,7 +43,11 @@ export function AppText({
         isTabular && styles.tabular,
         style,
       ]}
-    />
+    >
+      {isRightToLeft && typeof children === 'string'
+        ? isolateLeftToRightLines(children)
+        : children}
+    </Text>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../theme/metrics';
+import { useIsCompact } from '../theme/useIsCompact';
 import { Button, type ButtonProps } from './Button';
 
 interface ButtonRowProps {
@@ -9,10 +10,16 @@ interface ButtonRowProps {
 
 /** Places buttons side by side, and stacks them when their labels do not fit. */
 export function ButtonRow({ buttons }: ButtonRowProps): ReactNode {
+  const isCompact = useIsCompact();
   return (
     <View style={styles.row}>
       {buttons.map(button => (
-        <Button key={button.label} {...button} style={styles.button} />
+        <Button
+          key={button.label}
+          {...button}
+          icon={isCompact ? undefined : button.icon}
+          style={styles.button}
+        />
       ))}
     </View>
   );

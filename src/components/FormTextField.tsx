@@ -46,7 +46,8 @@ export function FormTextField<Values extends FieldValues>({
       value={field.value}
       errorMessage={fieldState.error?.message}
       onChangeText={field.onChange}
-      onBlur={field.onBlur}
+      // A field that is left empty is not an error until the form is submitted.
+      onBlur={field.value === '' ? undefined : field.onBlur}
     />
   );
 }

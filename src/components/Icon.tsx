@@ -34,7 +34,10 @@ export function Icon({
   const { colors, isRightToLeft } = useTheme();
   const isMirrored = isRightToLeft && DIRECTIONAL_ICONS.has(Glyph);
   return (
-    <View aria-hidden style={isMirrored && styles.mirrored}>
+    <View
+      aria-hidden
+      style={[{ width: size, height: size }, isMirrored && styles.mirrored]}
+    >
       <Glyph size={size} color={colors[color]} />
     </View>
   );

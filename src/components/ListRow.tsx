@@ -81,5 +81,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
-  shrinkable: { flexShrink: 1 },
+  shrinkable: { maxWidth: '100%' },
 });

@@ -11,6 +11,7 @@ import {
   SPACING,
 } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeProvider';
+import { useIsCompact } from '../theme/useIsCompact';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -34,6 +35,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const { colors, isRightToLeft } = useTheme();
+  const isCompact = useIsCompact();
   // Segments share the spare width, so a long label widens its own segment.
   const [widthByValue, setWidthByValue] = useState<
     Partial<Record<Value, number>>
@@ -71,7 +73,7 @@ export function SegmentedControl<Value extends string>({
           }
         >
           <AppText
-            size="label"
+            size={isCompact ? 'caption' : 'label'}
             weight="semiBold"
             color={segment.value === value ? 'text' : 'textMuted'}
             maxFontSizeMultiplier={1.4}
@@ -116,8 +118,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexShrink: 1,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.sm,
-    paddingVertical: 6,
+    padding: 6,
   },
   indicatorTrack: { position: 'absolute', inset: 0, flexDirection: 'row' },
   indicator: {

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import {
   LedgerIllustration,
@@ -9,6 +9,8 @@ import {
 import { SPACING } from '../theme/metrics';
 import type { Tone } from '../theme/tones';
 import { AppText } from './AppText';
+
+const SHORT_WINDOW_HEIGHT = 720;
 
 interface StateViewProps {
   icon: LucideIcon;
@@ -31,11 +33,17 @@ export function StateView({
 }: StateViewProps): ReactNode {
   // With the keyboard open, the space goes to the text and its buttons.
   const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   return (
     <View style={[styles.container, !isKeyboardVisible && styles.filling]}>
       {!isKeyboardVisible && (
         <View aria-hidden style={styles.illustration}>
-          <LedgerIllustration icon={icon} subject={subject} tone={tone} />
+          <LedgerIllustration
+            icon={icon}
+            subject={subject}
+            tone={tone}
+            scale={isShortWindow ? 0.6 : 1}
+          />
         </View>
       )}
       <AppText role="heading" size={20} weight="bold" isCentered>

@@ -36,5 +36,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.md,
   },
-  text: { flexShrink: 1 },
+  text: { maxWidth: '100%' },
 });

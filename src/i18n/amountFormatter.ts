@@ -20,6 +20,8 @@ export interface AmountFormatter {
 }
 
 const MINUS_SIGN = '−';
+// Right-to-left text would show US$ as $US.
+const LATIN_SYMBOL_PATTERN = /[A-Z]+[$£¥]/;
 const NUMBER_PATTERN = /\d([\d.,'’\s]*\d)?/;
 
 // Hermes on iOS ignores numberingSystem, so Arabic digits are replaced afterwards.
@@ -81,11 +83,12 @@ export function createAmountFormatter(
   ): string {
     const nonNegativeSign = amountMinor > 0 ? positiveSign : '';
     const sign = amountMinor < 0 ? MINUS_SIGN : nonNegativeSign;
-    return isRightToLeftLanguage(language)
-      ? text.replace(NUMBER_PATTERN, digits =>
-          isolateLeftToRight(sign + digits),
-        )
-      : sign + text;
+    if (!isRightToLeftLanguage(language)) {
+      return sign + text;
+    }
+    return text
+      .replace(NUMBER_PATTERN, digits => isolateLeftToRight(sign + digits))
+      .replace(LATIN_SYMBOL_PATTERN, isolateLeftToRight);
   }
 
   const formatWithSymbol = createMagnitudeFormat(currencyOptions);

@@ -12,3 +12,12 @@ export function isolateLeftToRight(text: string): string {
 export function joinWithDot(values: (string | null | undefined)[]): string {
   return values.filter(Boolean).join(' · ');
 }
+
+const RIGHT_TO_LEFT_CHARACTER = /[\u0590-\u08FF\u200F]/;
+
+/** Keeps the punctuation of a Latin, Cyrillic or CJK text in place in a right-to-left layout. */
+export function isolateLeftToRightLines(text: string): string {
+  return RIGHT_TO_LEFT_CHARACTER.test(text)
+    ? text
+    : text.replace(/.+/g, isolateLeftToRight);
+}

@@ -34,6 +34,12 @@ test('an Arabic amount has Latin digits and keeps its sign in one left-to-right 
   );
 });
 
+test('a Latin currency symbol keeps its order in an Arabic amount', () => {
+  expect(createTestFormatter('ar-SA', 'USD').formatAmount(100)).toContain(
+    '\u2066US$\u2069',
+  );
+});
+
 test.each([
   ['en-US', '.'],
   ['de-DE', ','],

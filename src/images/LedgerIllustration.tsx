@@ -110,29 +110,37 @@ interface LedgerIllustrationProps {
   subject: IllustrationSubject;
   icon: LucideIcon;
   tone: Tone;
+  scale: number;
 }
 
 export function LedgerIllustration({
   subject,
   icon: Glyph,
   tone,
+  scale,
 }: LedgerIllustrationProps): ReactNode {
   const { colors } = useTheme();
   const tint = colors[TONES[tone].background];
   const Artwork = ARTWORKS[subject];
   return (
     <View>
-      <Svg width={200} height={170} viewBox="0 0 200 170">
+      <Svg width={200 * scale} height={170 * scale} viewBox="0 0 200 170">
         <Circle cx={100} cy={85} r={84} fill={tint} />
         <Artwork tint={tint} />
       </Svg>
       <View
         style={[
           styles.badge,
-          { backgroundColor: colors.accent, borderColor: colors.background },
+          {
+            backgroundColor: colors.accent,
+            borderColor: colors.background,
+            end: 12 * scale,
+            width: 56 * scale,
+            height: 56 * scale,
+          },
         ]}
       >
-        <Glyph size={22} color={colors.onAccent} />
+        <Glyph size={22 * scale} color={colors.onAccent} />
       </View>
     </View>
   );
@@ -141,10 +149,7 @@ export function LedgerIllustration({
 const styles = StyleSheet.create({
   badge: {
     position: 'absolute',
-    end: 12,
     bottom: 4,
-    width: 56,
-    height: 56,
     borderWidth: 4,
     borderRadius: RADIUS.pill,
     alignItems: 'center',

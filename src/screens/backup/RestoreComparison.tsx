@@ -78,6 +78,9 @@ export function RestoreComparison({
           date: formatLongDate(formatLocalDate(new Date(backup.createdAt))),
         })}
       />
+      {isLedgerOpen && (
+        <Notice tone="warning" message={t('backupRestore.replaceWarning')} />
+      )}
       <View style={styles.columns}>
         {currentSummary && (
           <SummaryColumn
@@ -91,9 +94,6 @@ export function RestoreComparison({
           isHighlighted
         />
       </View>
-      {isLedgerOpen && (
-        <Notice tone="warning" message={t('backupRestore.replaceWarning')} />
-      )}
     </ScrollScreen>
   );
 }

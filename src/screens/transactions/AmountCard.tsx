@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { AppTextInput } from '../../components/AppTextInput';
 import { Card } from '../../components/Card';
@@ -82,28 +82,39 @@ export function AmountCard({
         >
           {currencySymbol}
         </AppText>
-        <AppTextInput
-          ref={field.ref}
-          aria-label={t('ledger.amount')}
-          accessibilityHint={fieldState.error?.message}
-          value={field.value}
-          placeholder={placeholder}
-          onChangeText={field.onChange}
-          onBlur={field.onBlur}
-          inputMode="decimal"
-          autoFocus={isNew}
-          isLeftToRight
-          allowFontScaling={false}
-          style={[
-            styles.input,
-            fonts.bold,
-            isSymbolOnLeft ? styles.leftAligned : styles.rightAligned,
-            {
-              fontSize,
-              width: estimateAmountWidth(visibleText, fontSize) + CURSOR_WIDTH,
-            },
-          ]}
-        />
+        <View style={styles.inputFrame}>
+          {/* An invisible copy of the text gives the input its width. */}
+          <AppText
+            aria-hidden
+            size={fontSize}
+            weight="bold"
+            isTabular
+            allowFontScaling={false}
+            numberOfLines={1}
+            style={styles.measuredText}
+          >
+            {visibleText}
+          </AppText>
+          <AppTextInput
+            ref={field.ref}
+            aria-label={t('ledger.amount')}
+            accessibilityHint={fieldState.error?.message}
+            value={field.value}
+            placeholder={placeholder}
+            onChangeText={field.onChange}
+            onBlur={field.value === '' ? undefined : field.onBlur}
+            inputMode="decimal"
+            autoFocus={isNew}
+            isLeftToRight
+            allowFontScaling={false}
+            style={[
+              styles.input,
+              fonts.bold,
+              isSymbolOnLeft ? styles.leftAligned : styles.rightAligned,
+              { fontSize },
+            ]}
+          />
+        </View>
       </Pressable>
       {fieldState.error?.message !== undefined && (
         <FieldError isCentered message={fieldState.error.message} />
@@ -132,7 +143,14 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
   },
   symbolLast: { flexDirection: 'row-reverse' },
-  input: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+  inputFrame: { flexShrink: 1 },
+  measuredText: { opacity: 0, paddingHorizontal: CURSOR_WIDTH / 2 },
+  input: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    fontVariant: ['tabular-nums'],
+  },
   // The typed digits stay next to the symbol, whichever side it is on.
   leftAligned: { textAlign: 'left' },
   rightAligned: { textAlign: 'right' },

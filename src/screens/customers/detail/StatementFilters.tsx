@@ -15,6 +15,7 @@ import type { Customer } from '../../../domain/types';
 import { useCompany } from '../../../hooks/useCompany';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useListStatementYearsQuery } from '../../../store/api/transactions';
+import { useIsCompact } from '../../../theme/useIsCompact';
 import { ContactSheet } from './ContactSheet';
 import { DateRangeSheet } from './DateRangeSheet';
 
@@ -36,6 +37,7 @@ export function StatementFilters({
 }: StatementFiltersProps): ReactNode {
   const { t } = useTranslation();
   const { openYear } = useCompany();
+  const isCompact = useIsCompact();
   const { formatDayAndMonth } = useFormatter();
   const { data: years = [] } = useListStatementYearsQuery(customer.id);
   const [openSheet, setOpenSheet] = useState<
@@ -66,7 +68,7 @@ export function StatementFilters({
               ? `${formatDayAndMonth(range.fromDate)} – ${formatDayAndMonth(range.toDate)}`
               : t('dateRange.all')
           }
-          icon={CalendarDays}
+          icon={isCompact ? undefined : CalendarDays}
           trailingIcon={ChevronDown}
           isHighlighted={range !== null}
           onPress={() => setOpenSheet('range')}
@@ -74,7 +76,7 @@ export function StatementFilters({
         {hasDetails && (
           <Chip
             label={t('customerDetail.details')}
-            icon={IdCard}
+            icon={isCompact ? undefined : IdCard}
             onPress={() => setOpenSheet('contact')}
           />
         )}

@@ -18,6 +18,7 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { ACCENT_OVERLAY_COLOR } from '../../../theme/colors';
 import { FONT_SIZE, RADIUS, SPACING } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/ThemeProvider';
+import { useIsCompact } from '../../../theme/useIsCompact';
 
 interface TotalsCardProps {
   totals: Totals;
@@ -92,6 +93,7 @@ function TotalButton({
 }: TotalButtonProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isCompact = useIsCompact();
   return (
     <Touchable
       aria-label={`${label}: ${amount}`}
@@ -101,22 +103,24 @@ function TotalButton({
       onPress={onPress}
       style={styles.total}
     >
-      <View
-        style={[
-          styles.iconCircle,
-          {
-            backgroundColor: isSelected
-              ? colors.onAccent
-              : ACCENT_OVERLAY_COLOR,
-          },
-        ]}
-      >
-        <Icon
-          icon={icon}
-          size={16}
-          color={isSelected ? 'accent' : 'onAccent'}
-        />
-      </View>
+      {!isCompact && (
+        <View
+          style={[
+            styles.iconCircle,
+            {
+              backgroundColor: isSelected
+                ? colors.onAccent
+                : ACCENT_OVERLAY_COLOR,
+            },
+          ]}
+        >
+          <Icon
+            icon={icon}
+            size={16}
+            color={isSelected ? 'accent' : 'onAccent'}
+          />
+        </View>
+      )}
       <View style={styles.totalText}>
         <AppText size="caption" color="onAccent">
           {label}
