@@ -11,6 +11,7 @@ const server = spawn(
     '--localhost',
     '--port',
     port,
+    ...process.argv.slice(2),
   ],
   {
     stdio: 'inherit',

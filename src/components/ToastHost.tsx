@@ -5,6 +5,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { SHADOW, SPACING } from '../theme/metrics';
+import { useTheme } from '../theme/ThemeProvider';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { IconCircle } from './IconCircle';
@@ -26,8 +27,9 @@ function ToastCard({
   type: ToastType;
   message?: string;
 }): ReactNode {
+  const { colors } = useTheme();
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, { backgroundColor: colors.surfaceRaised }]}>
       {type === 'success' ? (
         <IconCircle icon={Check} tone="receivable" />
       ) : (
