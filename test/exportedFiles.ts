@@ -51,7 +51,7 @@ export async function exportTestFile(
   return { name, mimeType, bytes: services.fileSystem.readFile(path) };
 }
 
-export interface ReadWorkbook {
+interface ReadWorkbook {
   workbook: WorkBook;
   sheet: WorkSheet;
   /** The text that a spreadsheet program shows in each cell. */

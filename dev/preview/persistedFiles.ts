@@ -2,7 +2,7 @@ import { get, set } from 'idb-keyval';
 import { MemoryFile, type MemoryFiles } from '../services/memoryFile';
 import { DATA_DIRECTORY } from '../services/memoryFileSystem';
 
-export interface DeviceFiles {
+interface DeviceFiles {
   files: MemoryFiles;
   persistChanges(): Promise<void>;
 }

@@ -18,7 +18,7 @@ export function Card({ style, ...viewProps }: ViewProps): ReactNode {
   );
 }
 
-export function Divider(): ReactNode {
+function Divider(): ReactNode {
   const { colors } = useTheme();
   return <View style={[styles.divider, { backgroundColor: colors.border }]} />;
 }

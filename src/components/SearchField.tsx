@@ -13,7 +13,6 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChangeText(text: string): void;
-  onFocus?(): void;
   style?: StyleProp<ViewStyle>;
 }
 

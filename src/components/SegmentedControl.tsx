@@ -15,7 +15,7 @@ import { useIsCompact } from '../theme/useIsCompact';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-export interface Segment<Value> {
+interface Segment<Value> {
   value: Value;
   label: string;
   accessibilityLabel?: string;

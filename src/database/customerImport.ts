@@ -16,7 +16,7 @@ import type { Database, SqlContext } from './database';
 import { buildBatchIdSql, selectRow } from './sql';
 import { writeLedger } from './writeLedger';
 
-export interface CustomerImport {
+interface CustomerImport {
   customers: readonly ImportedCustomer[];
   openingBalanceDate: string;
 }

@@ -29,7 +29,7 @@ export interface Database {
   close(): Promise<void>;
 }
 
-export type DatabaseServices = Pick<
+type DatabaseServices = Pick<
   Services,
   'databaseDriver' | 'cryptography' | 'clock'
 >;

@@ -6,7 +6,7 @@ import { selectRow } from './sql';
 /** Append-only. `user_version` is the number of migrations that a file has had. */
 const MIGRATIONS: readonly (readonly string[])[] = [INITIAL_SCHEMA];
 
-export const DATA_VERSION = MIGRATIONS.length;
+const DATA_VERSION = MIGRATIONS.length;
 
 /** Applies all pending migrations, or none. A current file is not modified. */
 export function migrateDatabase(database: Database): Promise<void> {

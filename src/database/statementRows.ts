@@ -14,7 +14,7 @@ import type { SqlContext } from './database';
 import { selectRow } from './sql';
 import { TRANSACTION_COLUMNS_SQL } from './transactions';
 
-export interface StatementScope extends CustomerAccount {
+interface StatementScope extends CustomerAccount {
   customerId: string;
   openYear: number;
   fromDate: string;

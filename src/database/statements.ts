@@ -14,7 +14,7 @@ import { selectStatementRows, selectStatementScope } from './statementRows';
 
 const DEFAULT_PAGE_SIZE = 50;
 
-export interface StatementPageQuery extends StatementQuery {
+interface StatementPageQuery extends StatementQuery {
   /** The previous page's `nextCursor`. */
   cursor?: StatementCursor | null;
   pageSize?: number;

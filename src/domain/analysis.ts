@@ -21,7 +21,7 @@ export interface Analysis extends ChartQuery {
   topCustomers: TopCustomers;
 }
 
-export interface PointChange extends ChartPoint {
+interface PointChange extends ChartPoint {
   startDate: string;
   startValueMinor: number;
   changeMinor: number;

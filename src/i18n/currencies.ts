@@ -2,7 +2,7 @@ import type { Language } from '../domain/preferences';
 import { normalizeSearchText } from '../domain/textNormalization';
 import currencyNames from './currencyNames.json';
 
-export interface Currency {
+interface Currency {
   code: string;
   name: string;
 }

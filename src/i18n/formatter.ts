@@ -2,7 +2,7 @@ import type { Language } from '../domain/preferences';
 import { createAmountFormatter, type AmountFormatter } from './amountFormatter';
 import { createDateFormatter, type DateFormatter } from './dateFormatter';
 
-export interface FormatterOptions {
+interface FormatterOptions {
   language: Language;
   regionCode: string;
   currencyCode: string;

@@ -4,7 +4,7 @@ import type { Accent, Language, ThemeMode } from '../domain/preferences';
 import { getColors, type Colors, type ColorScheme } from './colors';
 import { getFonts, type Fonts } from './fonts';
 
-export interface Theme {
+interface Theme {
   scheme: ColorScheme;
   colors: Colors;
   fonts: Fonts;

@@ -31,7 +31,7 @@ export interface LedgerPair {
 }
 
 /** Each action uses the fields that it needs. Indexes wrap around. */
-export interface ActionParameters {
+interface ActionParameters {
   index: number;
   type: EntryType;
   amountMinor: number;

@@ -9,7 +9,7 @@ import type { FakeServices } from '../fakes/createFakeServices';
  * - `kill`: one step stops partway, and no later step runs, cleanup included.
  */
 export const FAULTS = ['error', 'lateError', 'fullDisk', 'kill'] as const;
-export type Fault = (typeof FAULTS)[number];
+type Fault = (typeof FAULTS)[number];
 
 interface Step<Result> {
   name: string;
@@ -122,7 +122,7 @@ function interceptServices(
   };
 }
 
-export interface FaultyRun {
+interface FaultyRun {
   /** The device itself, without faults. */
   device: FakeServices;
   /** The same device, with the fault injected during `runWithFault`. */

@@ -1,6 +1,6 @@
 import { AppError } from '../../domain/appError';
 
-export type BackupErrorCode =
+type BackupErrorCode =
   | 'notABackup'
   | 'newerBackupFormat'
   | 'newerDataVersion'

@@ -1,6 +1,6 @@
 import type { FileSystem } from '../../services/types';
 
-export const CHUNK_BYTE_COUNT = 512 * 1024;
+const CHUNK_BYTE_COUNT = 512 * 1024;
 
 /** Receives the completed fraction of an operation, from 0 to 1. */
 export type ProgressListener = (fraction: number) => void;

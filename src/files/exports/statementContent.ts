@@ -10,7 +10,7 @@ export interface CustomerStatement extends Statement {
   customer: Pick<Customer, 'name' | 'phone' | 'email' | 'taxNumber'>;
 }
 
-export interface StatementLine extends StatementRowLabels {
+interface StatementLine extends StatementRowLabels {
   date: string;
   debitMinor: number | null;
   creditMinor: number | null;

@@ -12,7 +12,7 @@ export type AmountCellErrorCode =
   | 'amountTooManyDecimals'
   | 'amountTooLarge';
 
-export type AmountCellResult =
+type AmountCellResult =
   | { amountMinor: number; currencyMark?: string }
   | { errorCode: AmountCellErrorCode };
 

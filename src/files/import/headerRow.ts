@@ -3,7 +3,7 @@ import { HEADER_SEARCH_ROW_COUNT } from './importLimits';
 import { getCell, getFilledCells, type SheetRow } from './sheet';
 import { matchHeader } from './vocabulary';
 
-export interface HeaderDetection {
+interface HeaderDetection {
   /** An index of `rows`, or null when the first row already holds a customer. */
   headerIndex: number | null;
   /** The number of distinct fields that the header names. */

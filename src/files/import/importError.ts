@@ -11,7 +11,7 @@ export const IMPORT_ERROR_CODES = [
   'workbookDamaged',
 ] as const;
 
-export type ImportErrorCode = (typeof IMPORT_ERROR_CODES)[number];
+type ImportErrorCode = (typeof IMPORT_ERROR_CODES)[number];
 
 /** Refuses a whole file. A fault in one row is a `SkipCause` instead. */
 export class ImportError extends AppError<ImportErrorCode> {}

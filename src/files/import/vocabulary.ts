@@ -8,7 +8,7 @@ import {
   type ImportField,
 } from './importFields';
 
-export interface HeaderMatch {
+interface HeaderMatch {
   field: ImportField;
   /** 0 for the field's own label. Of two columns for one field, the lower rank wins. */
   rank: number;

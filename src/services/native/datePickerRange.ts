@@ -3,7 +3,7 @@ import { clamp } from 'date-fns/clamp';
 import { parseLocalDate } from '../../domain/dates';
 import type { DatePickerProps } from '../types';
 
-export interface DatePickerRange {
+interface DatePickerRange {
   value: Date;
   minimumDate: Date;
   maximumDate: Date;

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { OpenLedgerResult } from '../../files/storage/openLedger';
 
-export type LedgerStatus = OpenLedgerResult['status'] | 'opening' | 'failed';
+type LedgerStatus = OpenLedgerResult['status'] | 'opening' | 'failed';
 
 export const ledgerStatusSlice = createSlice({
   name: 'ledgerStatus',

@@ -15,9 +15,9 @@ export function escapeHtml(text: string): string {
 }
 
 /** 'text' wraps anywhere, 'label' between words, and the others never. 'markup' is not escaped. */
-export type ColumnKind = 'text' | 'label' | 'date' | 'amount' | 'markup';
+type ColumnKind = 'text' | 'label' | 'date' | 'amount' | 'markup';
 
-export interface Table {
+interface Table {
   columnKinds: ColumnKind[];
   headings: string[];
   rows: (string | null)[][];
