@@ -51,7 +51,7 @@ export async function exportTestFile(
   return { name, mimeType, bytes: services.fileSystem.readFile(path) };
 }
 
-interface ReadWorkbook {
+interface WorkbookContent {
   workbook: WorkBook;
   sheet: WorkSheet;
   /** The text that a spreadsheet program shows in each cell. */
@@ -60,7 +60,7 @@ interface ReadWorkbook {
 
 export function readWorkbook({
   bytes,
-}: Pick<RecordedFile, 'bytes'>): ReadWorkbook {
+}: Pick<RecordedFile, 'bytes'>): WorkbookContent {
   const workbook = read(bytes, { cellNF: true, cellStyles: true });
   const [sheet = {}] = Object.values(workbook.Sheets);
   const rows = utils.sheet_to_json<string[]>(sheet, {

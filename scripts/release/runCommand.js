@@ -2,7 +2,7 @@ const { spawnSync } = require('node:child_process');
 const path = require('node:path');
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
-const MAXIMUM_OUTPUT_BYTE_COUNT = 64 * 1024 * 1024;
+const MAX_OUTPUT_BYTE_COUNT = 64 * 1024 * 1024;
 
 /** Returns the standard output. On failure, throws with both output streams. */
 function runCommand(executable, commandArguments) {
@@ -13,7 +13,7 @@ function runCommand(executable, commandArguments) {
       cwd: PROJECT_DIRECTORY,
       encoding: 'utf8',
       env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-      maxBuffer: MAXIMUM_OUTPUT_BYTE_COUNT,
+      maxBuffer: MAX_OUTPUT_BYTE_COUNT,
     },
   );
   if (error) {

@@ -2,7 +2,7 @@ import { Children, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '../theme/metrics';
 
-const MINIMUM_FIELD_WIDTH = 160;
+const MIN_FIELD_WIDTH = 160;
 
 /** Places fields side by side, and stacks them on a narrow screen or with large text. */
 export function FieldRow({ children }: { children: ReactNode }): ReactNode {
@@ -11,7 +11,7 @@ export function FieldRow({ children }: { children: ReactNode }): ReactNode {
     <View style={styles.row}>
       {Children.map(children, field => (
         <View
-          style={[styles.field, { flexBasis: MINIMUM_FIELD_WIDTH * fontScale }]}
+          style={[styles.field, { flexBasis: MIN_FIELD_WIDTH * fontScale }]}
         >
           {field}
         </View>

@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { MINIMUM_TOUCH_SIZE, RADIUS } from '../theme/metrics';
+import { MIN_TOUCH_SIZE, RADIUS } from '../theme/metrics';
 import { AppTextInput } from './AppTextInput';
 import { useFieldBoxStyle } from './Field';
 import { Icon } from './Icon';
@@ -50,7 +50,7 @@ export function SearchField({
 const styles = StyleSheet.create({
   input: { flex: 1 },
   box: {
-    minHeight: MINIMUM_TOUCH_SIZE + 2,
+    minHeight: MIN_TOUCH_SIZE + 2,
     borderRadius: RADIUS.pill,
     paddingEnd: 0,
   },

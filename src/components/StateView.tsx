@@ -31,7 +31,7 @@ export function StateView({
   message,
   children,
 }: StateViewProps): ReactNode {
-  // With the keyboard open, the space goes to the text and its buttons.
+  // The illustration is hidden while the keyboard is open, so that the buttons fit.
   const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
   const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   return (

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FONT_SIZE, MINIMUM_TOUCH_SIZE, SPACING } from '../theme/metrics';
+import { FONT_SIZE, MIN_TOUCH_SIZE, SPACING } from '../theme/metrics';
 import { AppText } from './AppText';
 
 interface TabHeaderProps {
@@ -34,7 +34,7 @@ export function TabHeader({
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: MINIMUM_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
     marginTop: SPACING.sm,
     paddingHorizontal: SPACING.xs,
     flexDirection: 'row',

@@ -6,7 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { MINIMUM_TOUCH_SIZE } from '../theme/metrics';
+import { MIN_TOUCH_SIZE } from '../theme/metrics';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -28,6 +28,6 @@ export function Touchable({
 }
 
 const styles = StyleSheet.create({
-  target: { minWidth: MINIMUM_TOUCH_SIZE, minHeight: MINIMUM_TOUCH_SIZE },
+  target: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE },
   pressed: { opacity: 0.6 },
 });

@@ -47,9 +47,9 @@ const TABLES = [
   // Rows sort by date, sort_rank (opening balances first) and sequence (order of
   // entry).
   //
-  // A carry-forward row (year_closing_id is set)
-  // repeats a balance that earlier rows already make, so its effect_minor is 0
-  // and no sum has to exclude it. No other row has an effect_minor of 0.
+  // A carry-forward row (year_closing_id is set) repeats the sum of earlier rows,
+  // so its effect_minor is 0 and no sum has to exclude it. No other row has an
+  // effect_minor of 0.
   `CREATE TABLE transactions (
     sequence INTEGER PRIMARY KEY,
     id TEXT NOT NULL UNIQUE,

@@ -139,7 +139,7 @@ describe('reopenFiscalYear', () => {
     ).toEqual([{ locked: 0 }, { locked: 0 }]);
   });
 
-  test('admits a late December invoice into the next closing', async () => {
+  test('includes a late December invoice in the next closing', async () => {
     const customerId = await insertTestCustomer(database, 'Vega', [
       ['2025-12-20', 1000],
     ]);

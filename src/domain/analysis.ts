@@ -58,7 +58,7 @@ export function getValueRange(points: readonly ChartPoint[]): {
   };
 }
 
-const MINIMUM_TICK_STEP_MINOR = 100;
+const MIN_TICK_STEP_MINOR = 100;
 const TARGET_INTERVAL_COUNT = 4;
 
 /** Returns two or more evenly spaced round values that include 0 and enclose every point. */
@@ -68,7 +68,7 @@ export function getValueTicks(points: readonly ChartPoint[]): number[] {
   const upperBound = Math.max(highestMinor, 0);
   const minimumStep = Math.max(
     (upperBound - lowerBound) / TARGET_INTERVAL_COUNT,
-    MINIMUM_TICK_STEP_MINOR,
+    MIN_TICK_STEP_MINOR,
   );
   const magnitude = 10 ** Math.floor(Math.log10(minimumStep));
   const step =

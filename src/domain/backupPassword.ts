@@ -1,4 +1,4 @@
-export const MINIMUM_PASSWORD_LENGTH = 8;
+export const MIN_PASSWORD_LENGTH = 8;
 
 // Keyboards encode the same visible text in composed, decomposed or full-width form.
 export function normalizePassword(password: string): string {
@@ -7,5 +7,5 @@ export function normalizePassword(password: string): string {
 
 /** Counts the code points of the normalized password. */
 export function isPasswordLongEnough(password: string): boolean {
-  return [...normalizePassword(password)].length >= MINIMUM_PASSWORD_LENGTH;
+  return [...normalizePassword(password)].length >= MIN_PASSWORD_LENGTH;
 }

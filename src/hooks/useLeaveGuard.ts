@@ -6,14 +6,14 @@ import {
 import { useRef, useState } from 'react';
 
 export interface LeaveGuard {
-  isAsking: boolean;
+  isRemovalBlocked: boolean;
   confirmLeaving(): void;
   cancelLeaving(): void;
-  /** Lets every later navigation leave the screen without a question. */
+  /** Lets every later navigation leave the screen without a confirmation. */
   release(): void;
 }
 
-/** Holds back the back button, the back swipe and any other removal of the screen while `isActive`. */
+/** Blocks the back button, the back swipe and any other removal of the screen while `isActive`. */
 export function useLeaveGuard(isActive: boolean): LeaveGuard {
   const navigation = useNavigation();
   const isReleasedRef = useRef(false);
@@ -30,7 +30,7 @@ export function useLeaveGuard(isActive: boolean): LeaveGuard {
   });
 
   return {
-    isAsking: blockedAction !== null,
+    isRemovalBlocked: blockedAction !== null,
     confirmLeaving() {
       setBlockedAction(null);
       if (blockedAction) {

@@ -4,7 +4,7 @@ import { formatLocalDate } from '../domain/dates';
 import { useRequiredContext } from './useRequiredContext';
 import { useServices } from './useServices';
 
-// Catches midnight while the app stays in the foreground.
+// Detects a date change while the app stays in the foreground.
 const REFRESH_INTERVAL_MS = 30_000;
 
 const TodayContext = createContext<string | null>(null);

@@ -2,7 +2,7 @@ import type { Totals } from '../domain/types';
 import type { Tone } from '../theme/tones';
 import type { Localization } from './localization';
 
-export interface LabelledAmount {
+export interface LabeledAmount {
   label: string;
   amount: string;
   tone: Tone;
@@ -12,7 +12,7 @@ export interface LabelledAmount {
 export function listTotals(
   { t, formatter: { formatAmount } }: Localization,
   { receivablesMinor, payablesMinor, netMinor }: Totals,
-): LabelledAmount[] {
+): LabeledAmount[] {
   return [
     {
       label: t('ledger.receivables'),

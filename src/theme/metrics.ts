@@ -28,7 +28,7 @@ export const FONT_SIZE = {
 
 /** The height of fields and buttons. */
 export const CONTROL_HEIGHT = 52;
-export const MINIMUM_TOUCH_SIZE = 44;
+export const MIN_TOUCH_SIZE = 44;
 export const ANIMATION_DURATION_MS = 200;
 
 export const SHADOW = {

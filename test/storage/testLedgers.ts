@@ -59,8 +59,10 @@ export async function reopenLedger(services: FakeServices): Promise<Database> {
   return result.database;
 }
 
-/** Launches again. Returns the ledger's description, or the status if it is not open. */
-export async function restartApp(services: FakeServices): Promise<string> {
+/** Returns the ledger's description, or the status of `openLedger` if it is not open. */
+export async function describeLedgerAfterRestart(
+  services: FakeServices,
+): Promise<string> {
   services.databaseDriver.closeAllConnections();
   const result = await openLedger(services);
   return result.status === 'open'

@@ -1,8 +1,5 @@
 import { object, ref, string, type ObjectSchema } from 'yup';
-import {
-  isPasswordLongEnough,
-  MINIMUM_PASSWORD_LENGTH,
-} from '../backupPassword';
+import { isPasswordLongEnough, MIN_PASSWORD_LENGTH } from '../backupPassword';
 import type { TranslateError } from './fieldSchemas';
 
 export function createNewPasswordSchema(
@@ -14,7 +11,7 @@ export function createNewPasswordSchema(
       .test(
         'length',
         translateError('passwordTooShort', {
-          minimum: MINIMUM_PASSWORD_LENGTH,
+          minimum: MIN_PASSWORD_LENGTH,
         }),
         isPasswordLongEnough,
       ),

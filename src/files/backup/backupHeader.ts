@@ -22,9 +22,9 @@ export const NONCE_BYTE_COUNT = OFFSETS.createdAt - OFFSETS.nonce;
 
 const SIGNATURE = Buffer.from('SALDORA\0', 'ascii');
 const FORMAT_VERSION = 1;
-const MINIMUM_ITERATION_COUNT = 600_000;
+const MIN_ITERATION_COUNT = 600_000;
 // Key derivation cannot be cancelled, so a file must not dictate unbounded work.
-const MAXIMUM_ITERATION_COUNT = 10_000_000;
+const MAX_ITERATION_COUNT = 10_000_000;
 const UINT32_RANGE = 2 ** 32;
 
 /** The header fields that the wrapped key's GCM tag authenticates. */
@@ -125,12 +125,12 @@ export function decodeHeader(
 
   const iterationCount = bytes.readUInt32BE(OFFSETS.iterationCount);
   if (
-    iterationCount < MINIMUM_ITERATION_COUNT ||
-    iterationCount > MAXIMUM_ITERATION_COUNT
+    iterationCount < MIN_ITERATION_COUNT ||
+    iterationCount > MAX_ITERATION_COUNT
   ) {
     throw new BackupError(
       'backupDamaged',
-      `iterationCount must be from ${MINIMUM_ITERATION_COUNT} to ${MAXIMUM_ITERATION_COUNT}, received ${iterationCount}`,
+      `iterationCount must be from ${MIN_ITERATION_COUNT} to ${MAX_ITERATION_COUNT}, received ${iterationCount}`,
     );
   }
 

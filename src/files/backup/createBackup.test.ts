@@ -19,7 +19,7 @@ import {
   createTestLedger,
   getCurrentLedger,
   readStoredState,
-  restartApp,
+  describeLedgerAfterRestart,
 } from '../../../test/storage/testLedgers';
 import { getBackupStatus, recordBackup } from '../../database/backupStatus';
 import type { Database } from '../../database/database';
@@ -176,7 +176,7 @@ test.each(FAULTS)(
           await expect(verifyBytes(run.device, bytes)).resolves.toBeDefined();
         });
         expect(await readStoredState(run.device)).toEqual(expectedState);
-        return `${result}, ${await restartApp(run.device)}`;
+        return `${result}, ${await describeLedgerAfterRestart(run.device)}`;
       },
     );
     expect(outcomes).toEqual([

@@ -2,7 +2,7 @@ import { getBackupMarker } from '../../database/backupStatus';
 import type { Database } from '../../database/database';
 import {
   isPasswordLongEnough,
-  MINIMUM_PASSWORD_LENGTH,
+  MIN_PASSWORD_LENGTH,
 } from '../../domain/backupPassword';
 import { formatLocalDate } from '../../domain/dates';
 import type { BackupMarker } from '../../domain/types';
@@ -121,8 +121,8 @@ export async function createBackup(
   if (!isPasswordLongEnough(password)) {
     throw new BackupError(
       'passwordTooShort',
-      `password must have at least ${MINIMUM_PASSWORD_LENGTH} characters`,
-      { minimum: MINIMUM_PASSWORD_LENGTH },
+      `password must have at least ${MIN_PASSWORD_LENGTH} characters`,
+      { minimum: MIN_PASSWORD_LENGTH },
     );
   }
   const reportStageProgress = (stageIndex: number, fraction: number): void =>

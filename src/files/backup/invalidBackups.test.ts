@@ -67,13 +67,17 @@ test.each<[string, () => Uint8Array, string]>([
   ['an empty file', () => new Uint8Array(), 'notABackup'],
   ['a short text', () => Buffer.from('name,balance'), 'notABackup'],
   ['a photo', () => JPEG_BYTES, 'notABackup'],
-  ['a bare database', () => backupBytes.subarray(172), 'notABackup'],
   [
-    'a file cut at 60%',
+    'a database without a header',
+    () => backupBytes.subarray(172),
+    'notABackup',
+  ],
+  [
+    'a file truncated at 60%',
     () => backupBytes.subarray(0, Math.floor(backupBytes.length * 0.6)),
     'backupDamaged',
   ],
-  ['a cut header', () => backupBytes.subarray(0, 100), 'backupDamaged'],
+  ['a truncated header', () => backupBytes.subarray(0, 100), 'backupDamaged'],
   [
     'a trailing byte',
     () => Buffer.concat([backupBytes, Buffer.of(0)]),

@@ -14,7 +14,7 @@ import {
   getCurrentLedger,
   readStoredState,
   reopenLedger,
-  restartApp,
+  describeLedgerAfterRestart,
 } from '../../../test/storage/testLedgers';
 import { getBackupStatus } from '../../database/backupStatus';
 import type { Database } from '../../database/database';
@@ -43,7 +43,7 @@ beforeEach(async () => {
 test('restores a row saved just before the backup on a fresh install', async () => {
   const device = createBackupDevice();
   await restoreBytes(device, backupBytes, null);
-  expect(await restartApp(device)).toBe('New: 5500');
+  expect(await describeLedgerAfterRestart(device)).toBe('New: 5500');
 });
 
 test('reports the date and the summary of a verified backup', async () => {
@@ -59,7 +59,7 @@ test('reports the date and the summary of a verified backup', async () => {
   });
 });
 
-test('accepts the right password after a wrong one', async () => {
+test('accepts the correct password after an incorrect one', async () => {
   const backup = await inspectBytes(services, backupBytes);
   await expect(
     verifyBackup(services, backup, 'wrong password', ignoreProgress),
@@ -76,7 +76,7 @@ test('accepts another Unicode form of the password', async () => {
   ).resolves.toMatchObject({ summary: { companyName: 'Old' } });
 });
 
-test('leaves no trace of a discarded backup', async () => {
+test('deletes every file of a discarded backup', async () => {
   const expectedState = await readStoredState(services);
   await discardBackup(services, await verifyBytes(services, backupBytes));
   expect(await readStoredState(services)).toEqual(expectedState);
@@ -117,7 +117,7 @@ test('restores an earlier backup of the same ledger', async () => {
   const bytes = await exportBackupBytes(services, database);
   await database.write(({ execute }) => execute('DELETE FROM transactions'));
   await restoreBytes(services, bytes, database);
-  expect(await restartApp(services)).toBe('Old: 100');
+  expect(await describeLedgerAfterRestart(services)).toBe('Old: 100');
 });
 
 test('keeps a ledger that was set aside', async () => {
@@ -135,7 +135,7 @@ test('commits the same backup after a failed attempt', async () => {
     { code: 'writeFailed' },
   );
   await commitRestore(services, backup, database);
-  expect(await restartApp(services)).toBe('New: 5500');
+  expect(await describeLedgerAfterRestart(services)).toBe('New: 5500');
 });
 
 test('reports an unreported short write as writeFailed', async () => {

@@ -10,7 +10,7 @@ import {
   createTestLedger,
   describeLedger,
   readStoredState,
-  restartApp,
+  describeLedgerAfterRestart,
 } from '../../../test/storage/testLedgers';
 import type { Database } from '../../database/database';
 import { openLedger } from '../storage/openLedger';
@@ -41,7 +41,7 @@ describe.each(FAULTS)('with %s in any step of a restore', fault => {
           database = await restoreBytes(services, backupBytes, database);
         });
         const description = await describeLedger(database);
-        return `${result}, ${description}, ${await restartApp(device)}`;
+        return `${result}, ${description}, ${await describeLedgerAfterRestart(device)}`;
       },
     );
     expect(outcomes).toEqual([
@@ -59,7 +59,7 @@ describe.each(FAULTS)('with %s in any step of a restore', fault => {
         const result = await run.runWithFault(() =>
           restoreBytes(run.services, backupBytes, null),
         );
-        const ledger = await restartApp(run.device);
+        const ledger = await describeLedgerAfterRestart(run.device);
         const state = await readStoredState(run.device);
         expect(state).toMatchObject(expectedState);
         return `${result}, ${ledger}, ${Object.keys(state.files).length} files`;
@@ -79,7 +79,7 @@ describe.each(FAULTS)('with %s in any step of a restore', fault => {
         const result = await runWithFault(() =>
           restoreBytes(services, backupBytes, null),
         );
-        return `${result}, ${await restartApp(device)}`;
+        return `${result}, ${await describeLedgerAfterRestart(device)}`;
       },
     );
     expect(outcomes).toEqual(['resolved, New: 5500', 'writeFailed, missing']);

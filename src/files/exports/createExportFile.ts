@@ -95,7 +95,7 @@ export async function createExportFile(
   const today = formatLocalDate(clock.getCurrentTime());
   const document = await readDocument(database, request, today);
   const path = `${fileSystem.exportDirectory}/${document.name}`;
-  // An earlier export with this name must not pass the size check in place of this one.
+  // An earlier export with this name must not pass the size check instead of this one.
   await fileSystem.deleteFile(path);
   if ('buildWorkbook' in document) {
     await fileSystem.writeBytes(path, document.buildWorkbook(context));

@@ -18,7 +18,7 @@ test.each([
   expect(detectMapping(...lines).headerIndex).toBe(headerIndex);
 });
 
-test('takes the first text column for the names when no header says so', () => {
+test('takes the first text column for the names when no header matches', () => {
   expect(detectMapping('1,Orsa,5', '2,Luna,7').columns).toEqual({ name: 1 });
 });
 
@@ -28,7 +28,7 @@ test('prefers the balance to the opening balance', () => {
   expect(columns.balance).toBe(2);
 });
 
-test('leaves the choice between two balance columns to the user', () => {
+test('maps neither of two balance columns', () => {
   const { columns } = detectMapping('Name,Balance 2025,Balance 2026', 'A,5,9');
 
   expect(columns.balance).toBeUndefined();

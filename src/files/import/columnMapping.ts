@@ -55,7 +55,10 @@ function matchColumns(sheetColumns: readonly SheetColumn[]): FieldColumns {
   for (const field of IMPORT_FIELDS) {
     const [best, next] = matches
       .filter(match => match.field === field)
-      .sort((a, b) => a.rank - b.rank || a.columnIndex - b.columnIndex);
+      .sort(
+        (first, second) =>
+          first.rank - second.rank || first.columnIndex - second.columnIndex,
+      );
     // Between "Balance 2025" and "Balance 2026", only the user can choose.
     const isAmbiguous =
       best?.rank === next?.rank && !TEXT_FIELDS.some(name => name === field);
@@ -80,7 +83,7 @@ function readAmounts(rows: SheetRow[], columnIndex: number): number[] {
   });
 }
 
-/** A balance column wins, unless it is unsigned and the credits supply its sign. */
+/** A balance column takes precedence, unless it is unsigned and the credits supply its sign. */
 function detectAmountLayout(
   rows: SheetRow[],
   { balance, debit, credit }: FieldColumns,

@@ -26,7 +26,7 @@ export interface SkipCause {
     | 'totalsRow'
     | 'repeatedHeader'
     | 'extraCells';
-  /** The field and the content of the cell at fault. */
+  /** The field and the content of the invalid cell. */
   field?: ImportField;
   text?: string;
   maximum?: number;
@@ -42,12 +42,12 @@ const MAX_LENGTHS: Record<TextField, number> = {
 };
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?E\+\d+$/i;
 // A save in a legacy encoding leaves "?" for each letter that it cannot hold.
-const GARBLED_NAME = /\uFFFD|\?{3}|^\?+$/;
+const MISENCODED_NAME = /\uFFFD|\?{3}|^\?+$/;
 // A ruled line or a placeholder, such as "-----".
 const PUNCTUATION_ONLY = /^[ !-/:-@[-`{-~–—]+$/;
 const SPACING_CHARACTERS = /[\s\p{Cc}]+/gu;
 
-function cleanText(field: TextField, text: string): string {
+function normalizeFieldText(field: TextField, text: string): string {
   if (field === 'note') {
     return text.replace(/\r\n?/g, '\n');
   }
@@ -68,9 +68,9 @@ export function readTextFields(
     if (cell === undefined) {
       continue;
     }
-    const text = cleanText(field, cell.text);
+    const text = normalizeFieldText(field, cell.text);
     const maximum = MAX_LENGTHS[field];
-    if (cell.isError || (field === 'name' && GARBLED_NAME.test(text))) {
+    if (cell.isError || (field === 'name' && MISENCODED_NAME.test(text))) {
       return { cause: { code: 'textUnreadable', field, text } };
     }
     if (field === 'name' && PUNCTUATION_ONLY.test(text)) {

@@ -13,10 +13,11 @@ export function detectDecimalSeparator(
   rows: readonly SheetRow[],
   columnIndex: number,
 ): SeparatorDetection | null {
-  const texts = { '.': [], ',': [], ambiguous: [] } as Record<
-    DecimalSeparator | 'ambiguous',
-    string[]
-  >;
+  const texts: Record<DecimalSeparator | 'ambiguous', string[]> = {
+    '.': [],
+    ',': [],
+    ambiguous: [],
+  };
   for (const { cells } of rows) {
     const cell = cells[columnIndex];
     const evidence = cell && getSeparatorEvidence(cell);

@@ -13,5 +13,5 @@ export const IMPORT_ERROR_CODES = [
 
 type ImportErrorCode = (typeof IMPORT_ERROR_CODES)[number];
 
-/** Refuses a whole file. A fault in one row is a `SkipCause` instead. */
+/** Refuses a whole file. An error in one row is a `SkipCause` instead. */
 export class ImportError extends AppError<ImportErrorCode> {}

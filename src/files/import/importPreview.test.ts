@@ -26,7 +26,7 @@ test.each([
   expect(previewSkipCauses(file)).toEqual([[3, code]]);
 });
 
-test('skips a row whose stray delimiter only adds an empty cell', () => {
+test('skips a row whose unquoted delimiter only adds an empty cell', () => {
   const file = createCsvFile('Name,Balance,Note', 'A,1.50,', 'B,1,234.50,');
 
   expect(previewSkipCauses(file)).toEqual([[3, 'extraCells']]);
@@ -64,7 +64,7 @@ test.each([
   expect(previewBalances(createCsvFile(HEADER, line))).toEqual([[name, 500]]);
 });
 
-test('points out a last customer whose balance is the sum of the others', () => {
+test('flags a last customer whose balance is the sum of the others', () => {
   const file = createCsvFile(HEADER, 'A,,10', 'B,,-4', 'All accounts,,6');
 
   expect(previewFile(file).possibleTotalsRow?.rowNumber).toBe(4);

@@ -57,7 +57,7 @@ export function buildImportPreview(
   const rows = getDataRows(mapping.sheet, mapping.headerIndex);
   assertRowCount(rows.length, MAX_IMPORT_ROW_COUNT);
   const amountColumns = listAmountColumns(mapping);
-  const findStructureFault = createStructureCheck(mapping);
+  const findStructureSkipCause = createStructureCheck(mapping);
   const customers: CustomerRow[] = [];
   const skippedRows: SkippedRow[] = [];
   const currencyMarks = new Set<string>();
@@ -99,7 +99,7 @@ export function buildImportPreview(
   }
 
   for (const row of rows) {
-    const cause = findStructureFault(row) ?? addCustomer(row);
+    const cause = findStructureSkipCause(row) ?? addCustomer(row);
     if (cause) {
       const name = getCell(row, mapping.columns.name)?.text;
       skippedRows.push({ rowNumber: row.rowNumber, name, cause });

@@ -33,7 +33,7 @@ function createRow(fields: string[], recordIndex: number): SheetRow {
   };
 }
 
-/** Papa Parse's own guess is misled by title rows and decimal commas. */
+/** Papa Parse's own detection fails on title rows and decimal commas. */
 function detectDelimiter(text: string): string {
   const candidates = DELIMITERS.map(delimiter => {
     const { data } = parse<string[]>(text, {
@@ -75,7 +75,7 @@ export function readCsv(name: string, bytes: Uint8Array): Sheet {
     newline: '\n',
     step({ data, errors }) {
       const row = createRow(data, recordIndex++);
-      // An unclosed quote absorbs the following rows, so none of them is reliable.
+      // After an unclosed quote, the following rows are parsed as part of that field.
       if (errors.length > 0) {
         throw new ImportError(
           'malformedQuotes',

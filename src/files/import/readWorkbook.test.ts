@@ -96,7 +96,7 @@ test('starts on the sheet whose header matches', () => {
   expect(previewBalances(file)).toEqual([['Orsa', 41520]]);
 });
 
-test('leaves out hidden and empty sheets', () => {
+test('omits hidden and empty sheets', () => {
   const { name, bytes } = createWorkbookFile(
     { Old: ROWS, Blank: [], Current: ROWS },
     workbook => (workbook.Workbook = { Sheets: [{ Hidden: 1 }] }),

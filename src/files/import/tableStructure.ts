@@ -8,7 +8,10 @@ function getMostCommonLength(rows: readonly SheetRow[]): number {
   for (const { cells } of rows) {
     counts.set(cells.length, (counts.get(cells.length) ?? 0) + 1);
   }
-  const [mostCommon] = [...counts].sort((a, b) => b[1] - a[1] || a[0] - b[0]);
+  const [mostCommon] = [...counts].sort(
+    ([firstLength, firstCount], [secondLength, secondCount]) =>
+      secondCount - firstCount || firstLength - secondLength,
+  );
   return mostCommon?.[0] ?? 0;
 }
 

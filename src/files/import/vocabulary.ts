@@ -10,7 +10,7 @@ import {
 
 interface HeaderMatch {
   field: ImportField;
-  /** 0 for the field's own label. Of two columns for one field, the lower rank wins. */
+  /** 0 for the field's own label. Of two columns for one field, the lower rank is mapped. */
   rank: number;
 }
 

@@ -30,7 +30,7 @@ function countHyperlinkCells(xml: string): number {
 /** Looks at the rows that exist, because a sheet's declared range can be wrong or absent. */
 function assertSheetSize(content: Uint8Array): void {
   const xml = Buffer.from(content.buffer, content.byteOffset, content.length);
-  // Decoding is slow, and the text from the last row on usually settles both checks.
+  // Decoding is slow, and the text from the last row on usually suffices for both checks.
   const xmlEnd = xml.toString('utf8', Math.max(0, xml.lastIndexOf('<row ')));
   const [, lastRowNumber = Infinity] = ROW_NUMBER.exec(xmlEnd) ?? [];
   if (Number(lastRowNumber) > MAX_SHEET_ROW_COUNT) {

@@ -5,7 +5,7 @@ const END_SIGNATURE = Buffer.from([0x50, 0x4b, 0x05, 0x06]);
 const END_RECORD = { entryCount: 10, directoryOffset: 16 };
 const ENTRY = { checksum: 16, variableLengths: [28, 30, 32], length: 46 };
 
-/** Returns the CRC-32 of each entry. Throws when the archive is cut short. */
+/** Returns the CRC-32 of each entry. Throws when the archive is truncated. */
 export function readZipChecksums(bytes: Uint8Array): number[] {
   const archive = Buffer.from(bytes);
   const endOffset = archive.lastIndexOf(END_SIGNATURE);

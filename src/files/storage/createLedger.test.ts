@@ -7,7 +7,7 @@ import {
   createTestLedger,
   getCurrentLedger,
   readStoredState,
-  restartApp,
+  describeLedgerAfterRestart,
 } from '../../../test/storage/testLedgers';
 import { createLedger } from './createLedger';
 
@@ -59,7 +59,7 @@ test('fails when the key store does not retain the key', async () => {
   });
 });
 
-test('leaves nothing behind after invalid input', async () => {
+test('stores no file or key after invalid input', async () => {
   const services = createFakeServices();
   await expect(
     createLedger(services, { ...COMPANY_INPUT, name: ' ' }),
@@ -75,7 +75,7 @@ test.each(FAULTS)('returns to setup after %s in any step', async fault => {
       const result = await runWithFault(() =>
         createLedger(services, COMPANY_INPUT),
       );
-      const ledger = await restartApp(device);
+      const ledger = await describeLedgerAfterRestart(device);
       const { files, keys } = await readStoredState(device);
       const entryCount = Object.keys({ ...files, ...keys }).length;
       return `${result}, ${ledger}, ${entryCount} files and keys`;
@@ -95,5 +95,5 @@ test('succeeds without a restart after a failure whose cleanup failed', async ()
     .mockRejectedValueOnce(new Error('EIO'));
   await expect(createLedger(services, COMPANY_INPUT)).rejects.toThrow('busy');
   await createTestLedger(services, 'Second', 100);
-  expect(await restartApp(services)).toBe('Second: 100');
+  expect(await describeLedgerAfterRestart(services)).toBe('Second: 100');
 });

@@ -1,8 +1,8 @@
 import { AppError } from '../../domain/appError';
 
 /**
- * Runs cleanup whose failure only leaves an unused, encrypted file behind. That
- * failure must not replace the result or the error of the operation it follows.
+ * Ignores a failure of `cleanup`, which must not replace the result or the error
+ * of the operation that it follows. At worst, an unused file or connection remains.
  */
 export async function attemptCleanup(
   cleanup: () => Promise<void>,

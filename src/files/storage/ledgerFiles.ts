@@ -117,7 +117,7 @@ export async function deleteDatabaseFile(
   await fileSystem.deleteFile(`${databasePath}-journal`);
 }
 
-/** The marker goes last: without it, a partial database would become current. */
+/** Deletes the pending marker last: without it, a partial database would become current. */
 export async function deleteLedger(
   services: StorageServices,
   files: LedgerFiles,

@@ -10,7 +10,7 @@ import {
   createTestLedger,
   getCurrentLedger,
   readStoredState,
-  restartApp,
+  describeLedgerAfterRestart,
   startSpilledTransaction,
 } from '../../../test/storage/testLedgers';
 import type { Database } from '../../database/database';
@@ -28,22 +28,24 @@ beforeEach(async () => {
 });
 
 test('reports a fresh installation as missing', async () => {
-  expect(await restartApp(createFakeServices())).toBe('missing');
+  expect(await describeLedgerAfterRestart(createFakeServices())).toBe(
+    'missing',
+  );
 });
 
 test('reports a key without a database as missing', async () => {
   await services.fileSystem.deleteFile(files.databasePath);
-  expect(await restartApp(services)).toBe('missing');
+  expect(await describeLedgerAfterRestart(services)).toBe('missing');
 });
 
 test('opens the stored ledger', async () => {
-  expect(await restartApp(services)).toBe('Atlas: 5500');
+  expect(await describeLedgerAfterRestart(services)).toBe('Atlas: 5500');
 });
 
 test('opens the ledger after the key store has thrown once', async () => {
   jest.spyOn(services.keyStore, 'get').mockRejectedValueOnce(new Error('busy'));
-  expect(await restartApp(services)).toBe('locked');
-  expect(await restartApp(services)).toBe('Atlas: 5500');
+  expect(await describeLedgerAfterRestart(services)).toBe('locked');
+  expect(await describeLedgerAfterRestart(services)).toBe('Atlas: 5500');
 });
 
 test.each<[string, () => Promise<void>]>([
@@ -69,14 +71,14 @@ test.each<[string, () => Promise<void>]>([
 ])('reports %s as locked and changes nothing', async (_name, applyDamage) => {
   await applyDamage();
   const expectedState = await readStoredState(services);
-  expect(await restartApp(services)).toBe('locked');
+  expect(await describeLedgerAfterRestart(services)).toBe('locked');
   expect(await readStoredState(services)).toEqual(expectedState);
 });
 
 test('refuses data from a newer version and changes nothing', async () => {
   await database.write(({ execute }) => execute('PRAGMA user_version = 999'));
   const expectedState = await readStoredState(services);
-  expect(await restartApp(services)).toBe('newerDataVersion');
+  expect(await describeLedgerAfterRestart(services)).toBe('newerDataVersion');
   expect(await readStoredState(services)).toEqual(expectedState);
   expect(services.databaseDriver.getOpenConnectionCount()).toBe(0);
 });
@@ -87,13 +89,13 @@ test('rolls back a write that a killed process left in the file', async () => {
   expect(await device.fileSystem.exists(`${files.databasePath}-journal`)).toBe(
     true,
   );
-  expect(await restartApp(device)).toBe('Atlas: 5500');
+  expect(await describeLedgerAfterRestart(device)).toBe('Atlas: 5500');
 });
 
 test('deletes the exports of the previous launch', async () => {
   const path = `${services.fileSystem.exportDirectory}/report.pdf`;
   await services.fileSystem.writeBytes(path, Uint8Array.of(1));
-  await restartApp(services);
+  await describeLedgerAfterRestart(services);
   expect(await services.fileSystem.exists(path)).toBe(false);
 });
 
@@ -105,7 +107,7 @@ test.each(FAULTS)('changes nothing after %s in any step', async fault => {
     async run => {
       await run.runWithFault(() => openLedger(run.services));
       expect(await readStoredState(run.device)).toEqual(expectedState);
-      return restartApp(run.device);
+      return describeLedgerAfterRestart(run.device);
     },
   );
   expect(outcomes).toEqual(['Atlas: 5500']);

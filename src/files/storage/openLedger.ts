@@ -41,7 +41,7 @@ async function unlockLedger(
 
 /**
  * Runs at launch and on "Try again", while no ledger is open. It also deletes
- * earlier exports and the remains of an interrupted setup or restore.
+ * earlier exports and the files of an interrupted setup or restore.
  */
 export async function openLedger(
   services: StorageServices,

@@ -9,7 +9,7 @@ import {
   createTestLedger,
   getCurrentLedger,
   readStoredState,
-  restartApp,
+  describeLedgerAfterRestart,
   startSpilledTransaction,
 } from '../../../test/storage/testLedgers';
 import type { Database } from '../../database/database';
@@ -26,7 +26,7 @@ beforeEach(async () => {
 
 test('leads to setup at the next launch', async () => {
   await setLedgerAside(services);
-  expect(await restartApp(services)).toBe('missing');
+  expect(await describeLedgerAfterRestart(services)).toBe('missing');
 });
 
 test('does nothing without a current ledger', async () => {
@@ -40,7 +40,7 @@ test('opens the newest ledger after 11 fresh starts', async () => {
     await setLedgerAside(services);
     await createTestLedger(services, 'New', count);
   }
-  expect(await restartApp(services)).toBe('New: 11');
+  expect(await describeLedgerAfterRestart(services)).toBe('New: 11');
 });
 
 test('keeps a hot journal with its database', async () => {
@@ -53,7 +53,7 @@ test('keeps a hot journal with its database', async () => {
   const { databasePath } = await getCurrentLedger(device);
   await device.fileSystem.deleteFile(databasePath);
   await device.fileSystem.deleteFile(setAsideMarkerPath);
-  expect(await restartApp(device)).toBe('Old: 100');
+  expect(await describeLedgerAfterRestart(device)).toBe('Old: 100');
 });
 
 test.each(FAULTS)(
@@ -68,7 +68,7 @@ test.each(FAULTS)(
           await setLedgerAside(run.services);
           await createLedger(run.services, COMPANY_INPUT);
         });
-        const ledger = await restartApp(run.device);
+        const ledger = await describeLedgerAfterRestart(run.device);
         expect(await readStoredState(run.device)).toMatchObject(expectedState);
         return `${result}, ${ledger}`;
       },

@@ -35,7 +35,7 @@ function getBarLabels(): string[] {
     .map(bar => bar.props['aria-label'] ?? bar.props.accessibilityLabel);
 }
 
-test('asks for transactions while there are none', async () => {
+test('shows the empty state without transactions', async () => {
   await openAnalysis(database => insertTestCustomer(database, 'Harbor Café'));
 
   expect(screen.getByText('Add transactions to see charts')).toBeVisible();
@@ -98,7 +98,7 @@ test('groups the customers after the tenth as "Others"', async () => {
   ]);
 });
 
-test('says so when no customer has a bar', async () => {
+test('shows a message when no customer has a bar', async () => {
   await openAnalysis(database =>
     insertTestCustomer(database, 'Harbor Café', [['2027-01-05', 15_000]]),
   );
@@ -108,7 +108,7 @@ test('says so when no customer has a bar', async () => {
   expect(screen.getByText('You owe nobody today.')).toBeVisible();
 });
 
-test('a bar opens its customer, and shows a transaction entered there', async () => {
+test('a bar includes a transaction added from its customer', async () => {
   await openAnalysis();
 
   await pressButton(/^Harbor Café, /);

@@ -7,7 +7,7 @@ import { FailureNotice } from '../../components/FailureNotice';
 import { Notice } from '../../components/Notice';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollScreen } from '../../components/ScrollScreen';
-import { MINIMUM_PASSWORD_LENGTH } from '../../domain/backupPassword';
+import { MIN_PASSWORD_LENGTH } from '../../domain/backupPassword';
 import { createNewPasswordSchema } from '../../domain/forms/passwordForms';
 import type { CreatedBackup } from '../../files/backup/createBackup';
 import { useAppDispatch } from '../../hooks/storeHooks';
@@ -33,6 +33,7 @@ export function BackupExportScreen(): ReactNode {
       setBackup(await dispatch(exportBackup(password, setProgress)));
     },
   );
+  // Validates outside exportAction, whose running state unmounts the fields.
   const submitForm = (): Promise<unknown> =>
     form.handleSubmit(exportAction.run)();
 
@@ -69,7 +70,7 @@ export function BackupExportScreen(): ReactNode {
         nextName="repeatedPassword"
         label={t('backupExport.password')}
         hint={t('backupExport.passwordHint', {
-          minimum: MINIMUM_PASSWORD_LENGTH,
+          minimum: MIN_PASSWORD_LENGTH,
         })}
       />
       <PasswordField

@@ -73,7 +73,7 @@ export function BackupReady({ backup }: { backup: CreatedBackup }): ReactNode {
           message={t('backupExport.readyMessage')}
         />
       )}
-      {leaveGuard.isAsking && (
+      {leaveGuard.isRemovalBlocked && (
         <ConfirmationSheet
           icon={ShieldAlert}
           isDestructive

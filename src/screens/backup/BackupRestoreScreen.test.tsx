@@ -98,7 +98,7 @@ test('cancelling at the comparison keeps the current ledger', async () => {
   expect(getCustomerNames()).toEqual(['Luna Bistro']);
 });
 
-test('a failed replacement says so and keeps the current ledger open', async () => {
+test('a failed replacement shows a message and keeps the current ledger open', async () => {
   const services = await openRestoreFromSettings();
   await unlockBackup(services);
   jest
@@ -132,7 +132,7 @@ test.each([
     /^This file is not a Saldora backup/,
   ],
   [
-    'a file cut at 60%',
+    'a file truncated at 60%',
     () => backupBytes.subarray(0, Math.floor(backupBytes.length * 0.6)),
     /^This backup is damaged/,
   ],

@@ -89,7 +89,7 @@ test('confirms a saved copy', async () => {
   expect(await screen.findByText('File saved')).toBeOnTheScreen();
 });
 
-test('does not call a shared file saved', async () => {
+test('shows no save confirmation after a share', async () => {
   await openDetail();
   await pressButton('Export Excel');
 

@@ -21,7 +21,7 @@ export function ExportScreen({
   route: { params: request },
 }: ScreenProps<'Export'>): ReactNode {
   const { t } = useTranslation();
-  const { file, hasFailed, retry } = useExportFile(request);
+  const { file, hasFailed, retryExport } = useExportFile(request);
   const format = getExportFormat(request);
   const title = t(`documents.title.${request.kind}`);
 
@@ -33,7 +33,7 @@ export function ExportScreen({
           <Button
             label={t('common.tryAgain')}
             icon={RotateCcw}
-            onPress={retry}
+            onPress={retryExport}
           />
         }
       >

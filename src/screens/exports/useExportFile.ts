@@ -13,7 +13,7 @@ interface ExportState {
   /** Null until the file has been written. */
   file: ExportFile | null;
   hasFailed: boolean;
-  retry(): void;
+  retryExport(): void;
 }
 
 /** Creates the file once the screen has mounted. */
@@ -41,6 +41,6 @@ export function useExportFile(request: ExportRequest): ExportState {
   return {
     file,
     hasFailed: exportAction.failure !== null,
-    retry: exportAction.run,
+    retryExport: exportAction.run,
   };
 }

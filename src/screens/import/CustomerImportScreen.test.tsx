@@ -139,7 +139,7 @@ describe('the mapping', () => {
     expect(screen.getByText('Discard your changes?')).toBeVisible();
   });
 
-  test('keeps corrections on the way back from the preview', async () => {
+  test('keeps corrections after going back from the preview', async () => {
     await openMapping(FILE);
     await selectOption('Negative (−)');
     await showImportPreview();

@@ -50,7 +50,9 @@ export function MappingStep({
   const { mapping, onChange } = fieldProps;
   const leaveGuard = useLeaveGuard(mapping !== detectedMapping);
   const [listCustomerNames] = useLazyListCustomerNamesQuery();
-  const [askedColumn, setAskedColumn] = useState<AmountColumn | null>(null);
+  const [separatorColumn, setSeparatorColumn] = useState<AmountColumn | null>(
+    null,
+  );
   const sheetColumns = useMemo(
     () => listColumns(mapping.sheet, mapping.headerIndex),
     [mapping.sheet, mapping.headerIndex],
@@ -59,7 +61,7 @@ export function MappingStep({
   const previewAction = useAsyncAction(async () => {
     const undecidedColumn = findUndecidedColumn(mapping);
     if (undecidedColumn) {
-      setAskedColumn(undecidedColumn);
+      setSeparatorColumn(undecidedColumn);
       return;
     }
     const storedNames = await listCustomerNames().unwrap();
@@ -115,7 +117,7 @@ export function MappingStep({
       <Section title={t('customerImport.balanceSection')}>
         <BalanceFields
           sheetColumns={sheetColumns}
-          onSeparatorPress={setAskedColumn}
+          onSeparatorPress={setSeparatorColumn}
           {...fieldProps}
         />
       </Section>
@@ -124,13 +126,13 @@ export function MappingStep({
         variant="text"
         onPress={onPickAnotherFile}
       />
-      {askedColumn?.detection && (
+      {separatorColumn?.detection && (
         <SeparatorSheet
-          detection={askedColumn.detection}
+          detection={separatorColumn.detection}
           onChange={separator =>
-            onChange(assignSeparator(mapping, askedColumn, separator))
+            onChange(assignSeparator(mapping, separatorColumn, separator))
           }
-          onClose={() => setAskedColumn(null)}
+          onClose={() => setSeparatorColumn(null)}
         />
       )}
       <DiscardSheet leaveGuard={leaveGuard} />

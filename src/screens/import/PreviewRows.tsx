@@ -13,7 +13,7 @@ import { CustomerIdentity } from '../shared/CustomerIdentity';
 import { formatCellText } from './cellText';
 
 /** Causes that leave nothing for the user to correct. */
-const HARMLESS_CAUSE_CODES: SkipCause['code'][] = [
+const INFORMATIONAL_CAUSE_CODES: SkipCause['code'][] = [
   'duplicate',
   'totalsRow',
   'repeatedHeader',
@@ -51,7 +51,9 @@ export function SkippedRowContent({
       <View style={styles.heading}>
         <Badge
           label={t('customerImport.row', { rowNumber })}
-          tone={HARMLESS_CAUSE_CODES.includes(code) ? 'neutral' : 'warning'}
+          tone={
+            INFORMATIONAL_CAUSE_CODES.includes(code) ? 'neutral' : 'warning'
+          }
         />
         <AppText weight="semiBold" style={styles.name}>
           {name && formatCellText(name)}

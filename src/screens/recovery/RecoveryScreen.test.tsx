@@ -41,7 +41,7 @@ test('Try again opens the ledger after the key store has failed once', async () 
   expect(getCustomerNames()).toEqual(['Harbor Café']);
 });
 
-test('Try again says when the ledger is still locked', async () => {
+test('Try again shows a message when the ledger is still locked', async () => {
   await renderWithoutKey();
 
   await pressButton('Try again');

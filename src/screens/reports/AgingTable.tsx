@@ -11,7 +11,7 @@ import { useTableFontSizes } from '../../hooks/useTableFontSizes';
 
 const AVERAGE_LETTER_WIDTH_EM = 0.62;
 const RANGE_COLUMN_WIDTH_EM = 5.5;
-const MINIMUM_COLUMN_RATIO = 0.32;
+const MIN_COLUMN_RATIO = 0.32;
 
 interface AgingRow {
   label: string;
@@ -104,7 +104,7 @@ export function AgingTable({ aging }: { aging: AgingBucket[] }): ReactNode {
     ]);
   const columnWidth = Math.max(
     Math.max(...cellWidths) * fontScale + SPACING.sm,
-    width * MINIMUM_COLUMN_RATIO,
+    width * MIN_COLUMN_RATIO,
   );
   const hasColumns =
     2 * columnWidth + RANGE_COLUMN_WIDTH_EM * fontSize * fontScale <= width;

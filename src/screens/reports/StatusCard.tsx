@@ -6,13 +6,13 @@ import type { StatusReport } from '../../domain/types';
 import { useCompany } from '../../hooks/useCompany';
 import { useLocalization } from '../../hooks/useLocalization';
 import { joinWithDot, isolateText } from '../../i18n/bidirectionalText';
-import { listTotals, type LabelledAmount } from '../../i18n/totalLabels';
+import { listTotals, type LabeledAmount } from '../../i18n/totalLabels';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 import { TONES } from '../../theme/tones';
 import { AgingTable } from './AgingTable';
 
-function TotalTile({ label, amount, tone }: LabelledAmount): ReactNode {
+function TotalTile({ label, amount, tone }: LabeledAmount): ReactNode {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
   return (

@@ -22,18 +22,18 @@ export function RestartPrompt(): ReactNode {
 function RestartSheet(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const [isAnswered, setIsAnswered] = useState(false);
+  const [isDismissed, setIsDismissed] = useState(false);
   return (
-    !isAnswered && (
+    !isDismissed && (
       <ConfirmationSheet
         icon={RotateCcw}
         title={t('restart.title')}
         message={t('restart.message')}
         confirmLabel={t('restart.confirm')}
         cancelLabel={t('restart.cancel')}
-        onCancel={() => setIsAnswered(true)}
+        onCancel={() => setIsDismissed(true)}
         onConfirm={() => {
-          setIsAnswered(true);
+          setIsDismissed(true);
           dispatch(restartApp());
         }}
       />

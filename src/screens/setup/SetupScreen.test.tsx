@@ -53,7 +53,7 @@ test.each([
   expect(screen.getByRole('alert', { name: expectedMessage })).toBeVisible();
 });
 
-test('a failed setup says so and keeps the typed name', async () => {
+test('a failed setup shows a message and keeps the typed name', async () => {
   const { services } = await renderApp();
   jest
     .spyOn(services.keyStore, 'set')

@@ -26,7 +26,7 @@ export function DiscardSheet({
 }): ReactNode {
   const { t } = useTranslation();
   return (
-    leaveGuard.isAsking && (
+    leaveGuard.isRemovalBlocked && (
       <ConfirmationSheet
         icon={Undo2}
         isDestructive
@@ -41,7 +41,7 @@ export function DiscardSheet({
   );
 }
 
-/** A form with a Save button, the message of a failed save, and the question before discarding. */
+/** A form with a Save button, the message of a failed save, and a confirmation before discarding. */
 export function FormScreen({
   title,
   subtitle,

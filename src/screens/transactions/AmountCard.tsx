@@ -14,8 +14,8 @@ import { SPACING } from '../../theme/metrics';
 import { estimateAmountWidth } from '../../theme/textWidth';
 import { useTheme } from '../../theme/ThemeProvider';
 
-const MAXIMUM_FONT_SIZE = 40;
-const MINIMUM_FONT_SIZE = 16;
+const MAX_FONT_SIZE = 40;
+const MIN_FONT_SIZE = 16;
 // The screen's and the card's padding, on both sides, and room for the cursor.
 const RESERVED_WIDTH = 84;
 const CURSOR_WIDTH = 8;
@@ -51,8 +51,8 @@ export function AmountCard({
     (windowWidth - RESERVED_WIDTH) /
     estimateAmountWidth(currencySymbol + visibleText, 1);
   const fontSize = Math.max(
-    MINIMUM_FONT_SIZE,
-    Math.min(MAXIMUM_FONT_SIZE, Math.floor(fittedFontSize)),
+    MIN_FONT_SIZE,
+    Math.min(MAX_FONT_SIZE, Math.floor(fittedFontSize)),
   );
   const isSymbolOnLeft = isSymbolBeforeNumber !== isRightToLeft;
 

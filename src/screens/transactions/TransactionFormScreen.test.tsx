@@ -101,7 +101,7 @@ describe('a new transaction', () => {
     expect(getStatementRows()).toHaveLength(1);
   });
 
-  test('a failed save says so and keeps the input', async () => {
+  test('a failed save shows a message and keeps the input', async () => {
     const { failStatements } = await renderCustomer();
     failStatements(/INSERT INTO transactions/);
 
@@ -182,7 +182,7 @@ describe('the date', () => {
     expect(screen.getByRole('alert', { name: 'Choose a date.' })).toBeVisible();
   });
 
-  test('is asked for when Save is pressed without one', async () => {
+  test('opens its picker when Save is pressed without one', async () => {
     await renderCustomer([], { company: { openYear: 2026 } });
 
     await addTransaction('Invoice issued', '42');

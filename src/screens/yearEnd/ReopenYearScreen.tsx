@@ -17,12 +17,12 @@ export function ReopenYearScreen({
   const { t } = useTranslation();
   const { year } = route.params;
   const nextYear = year + 1;
-  const { exit } = useYearEndExit();
+  const { leaveScreen } = useYearEndExit();
   const [reopenFiscalYear] = useReopenFiscalYearMutation();
 
   async function reopenYear(): Promise<void> {
     await reopenFiscalYear(year).unwrap();
-    exit();
+    leaveScreen();
     showToast(t('reopenYear.reopened', { year }));
   }
 

@@ -17,9 +17,9 @@ export function YearEndResult({
 }): ReactNode {
   const { t } = useTranslation();
   const { formatAmount, formatNumber } = useFormatter();
-  const { label, exit } = useYearEndExit();
+  const { label, leaveScreen } = useYearEndExit();
   return (
-    <ScrollScreen footer={<Button label={label} onPress={exit} />}>
+    <ScrollScreen footer={<Button label={label} onPress={leaveScreen} />}>
       <StateView
         icon={Check}
         title={t('yearEnd.resultTitle', { year: year + 1 })}

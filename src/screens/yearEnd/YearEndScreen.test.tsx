@@ -79,7 +79,7 @@ test.each(['2026', '٢٠٢٦', '２０２６'])(
   },
 );
 
-test('a failed transfer says so and leaves the year open', async () => {
+test('a failed transfer shows a message and leaves the year open', async () => {
   const { failStatements } = await renderYearEnd();
   failStatements(/INSERT INTO transactions/);
 

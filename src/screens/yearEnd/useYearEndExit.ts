@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useReturnToCustomers } from '../../hooks/useReturnToCustomers';
 
 /** Leads to Customers, or back to the transaction form that linked here and still holds input. */
-export function useYearEndExit(): { label: string; exit(): void } {
+export function useYearEndExit(): { label: string; leaveScreen(): void } {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const returnToCustomers = useReturnToCustomers();
@@ -15,11 +15,14 @@ export function useYearEndExit(): { label: string; exit(): void } {
     state.routes.find(route => route.name === 'TransactionForm'),
   );
   if (!formRoute) {
-    return { label: t('yearEnd.goToCustomers'), exit: returnToCustomers };
+    return {
+      label: t('yearEnd.goToCustomers'),
+      leaveScreen: returnToCustomers,
+    };
   }
   return {
     label: t('yearEnd.backToTransaction'),
-    exit: () =>
+    leaveScreen: () =>
       navigation.dispatch(StackActions.popTo(formRoute.name, formRoute.params)),
   };
 }

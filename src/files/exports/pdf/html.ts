@@ -1,4 +1,4 @@
-import type { LabelledAmount } from '../../../i18n/totalLabels';
+import type { LabeledAmount } from '../../../i18n/totalLabels';
 
 // Print time grows faster than a table's row count, so more rows continue in another table.
 const MAX_TABLE_ROW_COUNT = 1000;
@@ -68,7 +68,7 @@ export function renderTable({
   return tables.join('');
 }
 
-export function renderTile({ label, amount, tone }: LabelledAmount): string {
+export function renderTile({ label, amount, tone }: LabeledAmount): string {
   return `<div class="tile ${tone}">
     <p>${escapeHtml(label)}</p><strong>${escapeHtml(amount)}</strong>
   </div>`;

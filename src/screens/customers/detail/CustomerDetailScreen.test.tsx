@@ -34,7 +34,7 @@ test('a customer without transactions shows the empty year', async () => {
   expect(screen.getByText('No transactions in this year')).toBeVisible();
 });
 
-test('amounts that cancel out show Settled without a minus sign', async () => {
+test('amounts that sum to zero show Settled without a minus sign', async () => {
   await renderDetail([
     ['2027-01-05', 10],
     ['2027-01-06', 20],
@@ -55,7 +55,7 @@ test('a failed refresh shows an error in place of the previous balance', async (
   expect(screen.queryByText('€100.00')).toBeNull();
 });
 
-test('a token payment does not move the unpaid date', async () => {
+test('a partial payment does not move the unpaid date', async () => {
   await renderDetail([
     ['2027-01-05', 10000],
     ['2027-03-01', 20000],
@@ -79,7 +79,7 @@ test('a date range starts from the balance brought forward', async () => {
   ]);
 });
 
-test('a range without transactions says so below the balance brought forward', async () => {
+test('a range without transactions shows a message below the balance brought forward', async () => {
   await renderDetail([['2027-03-31', 56000]]);
 
   await filterFrom('2027-06-01');

@@ -152,7 +152,7 @@ test('Discard changes leaves without saving', async () => {
   expect(screen.getByText('No customers yet')).toBeVisible();
 });
 
-test('an untouched form closes without a question', async () => {
+test('an untouched form closes without a confirmation', async () => {
   await renderLedger();
   await pressButton('Add customer');
 
