@@ -12,7 +12,7 @@ const CSV_LINES = [
 
 test('customer import', async ({ app }) => {
   const { t } = app;
-  const anotherFileLabel = t('backupRestore.pickAnotherFile');
+  const anotherFileLabel = t('common.pickAnotherFile');
   await app.launch('/?demo');
   await app.press(t('tabs.settings'), 'tab');
   await app.press(t('settings.importCustomers'));
@@ -47,8 +47,8 @@ test('customer import', async ({ app }) => {
   await app.scrollDown(2000);
   await app.capture('import-skipped-rows');
   await app.setFault({ mode: 'delay', pattern: 'INSERT INTO customers' });
-  await app.press(t('customerImport.submit', { count: 2, total: 2 }));
+  await app.press(t('customerImport.submit', { count: 2, formattedCount: 2 }));
   await app.capture('import-progress');
   await app.setFault(null);
-  await app.capture('import-result', t('yearEnd.goToCustomers'));
+  await app.capture('import-result', t('common.goToCustomers'));
 });

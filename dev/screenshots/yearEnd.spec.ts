@@ -22,5 +22,5 @@ test('year-end and reopening', async ({ app }) => {
   await app.capture('year-end-failed', t('yearEnd.failed'));
   await app.setFault(null);
   await app.press(submitLabel);
-  await app.capture('year-end-result', t('yearEnd.goToCustomers'));
+  await app.capture('year-end-result', t('common.goToCustomers'));
 });

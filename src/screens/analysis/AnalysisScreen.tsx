@@ -52,7 +52,7 @@ export function AnalysisScreen(): ReactNode {
           message={t('analysis.emptyMessage')}
         >
           <Button
-            label={t('yearEnd.goToCustomers')}
+            label={t('common.goToCustomers')}
             variant="secondary"
             onPress={() => navigation.navigate('Tabs', { screen: 'Customers' })}
           />

@@ -85,7 +85,7 @@ export function RestorePasswordStep({
         <ListRow
           icon={FileLock}
           title={fileName}
-          description={t('backupRestore.pickAnotherFile')}
+          description={t('common.pickAnotherFile')}
           onPress={onPickAnotherFile}
         />
       </RowCard>

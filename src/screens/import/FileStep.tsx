@@ -60,9 +60,7 @@ export function FileStep({
       footer={
         <Button
           label={t(
-            failure
-              ? 'backupRestore.pickAnotherFile'
-              : 'customerImport.pickFile',
+            failure ? 'common.pickAnotherFile' : 'customerImport.pickFile',
           )}
           icon={FolderOpen}
           isBusy={isRunning}

@@ -21,23 +21,20 @@ export function ImportResult({
   return (
     <ScrollScreen
       footer={
-        <Button
-          label={t('yearEnd.goToCustomers')}
-          onPress={returnToCustomers}
-        />
+        <Button label={t('common.goToCustomers')} onPress={returnToCustomers} />
       }
     >
       <StateView
         icon={Check}
         title={t('customerImport.resultTitle', {
           count: customers.length,
-          total: formatNumber(customers.length),
+          formattedCount: formatNumber(customers.length),
         })}
         message={
           skippedRows.length > 0
             ? t('customerImport.resultSkipped', {
                 count: skippedRows.length,
-                total: formatNumber(skippedRows.length),
+                formattedCount: formatNumber(skippedRows.length),
               })
             : undefined
         }

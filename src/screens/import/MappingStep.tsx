@@ -122,7 +122,7 @@ export function MappingStep({
         />
       </Section>
       <Button
-        label={t('backupRestore.pickAnotherFile')}
+        label={t('common.pickAnotherFile')}
         variant="text"
         onPress={onPickAnotherFile}
       />

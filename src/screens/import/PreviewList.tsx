@@ -60,7 +60,7 @@ export function PreviewList({
           segments={(['customers', 'skippedRows'] as const).map(value => ({
             value,
             label: t(LIST_LABEL_KEYS[value], {
-              total: formatNumber(preview[value].length),
+              formattedCount: formatNumber(preview[value].length),
             }),
           }))}
           value={listName}

@@ -71,7 +71,7 @@ export function PreviewStep({
             <Button
               label={t('customerImport.submit', {
                 count: customers.length,
-                total: formatNumber(customers.length),
+                formattedCount: formatNumber(customers.length),
               })}
               onPress={importAction.run}
             />
@@ -85,7 +85,7 @@ export function PreviewStep({
                 onPress: onBack,
               },
               {
-                label: t('backupRestore.pickAnotherFile'),
+                label: t('common.pickAnotherFile'),
                 onPress: onPickAnotherFile,
               },
             ]}

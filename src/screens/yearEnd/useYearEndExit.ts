@@ -16,7 +16,7 @@ export function useYearEndExit(): { label: string; leaveScreen(): void } {
   );
   if (!formRoute) {
     return {
-      label: t('yearEnd.goToCustomers'),
+      label: t('common.goToCustomers'),
       leaveScreen: returnToCustomers,
     };
   }
