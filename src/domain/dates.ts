@@ -11,6 +11,11 @@ export function formatLocalDate(instant: Date): string {
   return lightFormat(instant, 'yyyy-MM-dd');
 }
 
+/** Returns the local calendar day of the ISO 8601 `timestamp` as yyyy-MM-dd. */
+export function getDateOfTimestamp(timestamp: string): string {
+  return formatLocalDate(new Date(timestamp));
+}
+
 /** Returns the start of the yyyy-MM-dd `date` in the local time zone. */
 export function parseLocalDate(date: string): Date {
   return parseISO(date);

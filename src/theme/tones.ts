@@ -1,4 +1,5 @@
 import type { ColorName } from './colors';
+import { getBalanceDirection, type BalanceDirection } from '../domain/effects';
 
 /** Text and background colours that meet WCAG AA as a pair. */
 export const TONES = {
@@ -15,11 +16,14 @@ export const TONES = {
 
 export type Tone = keyof typeof TONES;
 
+const DIRECTION_TONES: Record<BalanceDirection, Tone> = {
+  customerOwes: 'receivable',
+  weOwe: 'payable',
+  settled: 'neutral',
+};
+
 export function getBalanceTone(balanceMinor: number): Tone {
-  if (balanceMinor === 0) {
-    return 'neutral';
-  }
-  return balanceMinor > 0 ? 'receivable' : 'payable';
+  return DIRECTION_TONES[getBalanceDirection(balanceMinor)];
 }
 
 export function getBalanceColorName(balanceMinor: number): ColorName {

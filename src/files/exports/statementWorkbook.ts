@@ -1,4 +1,4 @@
-import { utils, write, type CellObject, type ColInfo } from '@e965/xlsx';
+import { utils, type CellObject, type ColInfo } from '@e965/xlsx';
 import { isRightToLeftLanguage } from '../../domain/preferences';
 import type { Formatter } from '../../i18n/formatter';
 import type { DocumentContext } from './documentContext';
@@ -8,6 +8,7 @@ import {
   listStatementLines,
   type CustomerStatement,
 } from './statementContent';
+import { writeWorkbook } from '../writeWorkbook';
 
 type Cell = CellObject | undefined;
 
@@ -147,17 +148,9 @@ export function buildStatementWorkbook(
     ...tableRows,
   ]);
   // The sheet is named after the year: a translated name could be invalid.
-  const workbook = utils.book_new(sheet, statement.fromDate.slice(0, 4));
-  workbook.Workbook = {
-    Views: [{ RTL: isRightToLeftLanguage(formatter.language) }],
-  };
-  // Without bookSST, text is written as formula results, which some viewers do not show.
-  return new Uint8Array(
-    write(workbook, {
-      type: 'array',
-      bookType: 'xlsx',
-      bookSST: true,
-      compression: true,
-    }),
+  return writeWorkbook(
+    sheet,
+    statement.fromDate.slice(0, 4),
+    isRightToLeftLanguage(formatter.language),
   );
 }

@@ -1,6 +1,7 @@
-import { utils, write, type CellObject } from '@e965/xlsx';
+import { utils, type CellObject } from '@e965/xlsx';
 import type { TFunction } from 'i18next';
 import { FIELD_LABEL_KEYS, TEXT_FIELDS } from './importFields';
+import { writeWorkbook } from '../writeWorkbook';
 
 const TEMPLATE_FIELDS = [...TEXT_FIELDS, 'balance'] as const;
 const COLUMN_WIDTHS = [32, 20, 28, 20, 32, 16];
@@ -23,9 +24,5 @@ export function buildTemplate(
     ...Array.from({ length: FORMATTED_ROW_COUNT }, createEmptyRow),
   ]);
   worksheet['!cols'] = COLUMN_WIDTHS.map(wch => ({ wch }));
-  const workbook = utils.book_new(worksheet, 'Saldora');
-  workbook.Workbook = { Views: [{ RTL: isRightToLeft }] };
-  return new Uint8Array(
-    write(workbook, { type: 'array', bookSST: true, compression: true }),
-  );
+  return writeWorkbook(worksheet, 'Saldora', isRightToLeft);
 }

@@ -12,7 +12,7 @@ import { Notice } from '../../components/Notice';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { showToast } from '../../components/ToastHost';
-import { formatLocalDate } from '../../domain/dates';
+import { getDateOfTimestamp } from '../../domain/dates';
 import type { LedgerSummary } from '../../domain/types';
 import type { VerifiedBackup } from '../../files/backup/restoreBackup';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
@@ -75,7 +75,7 @@ export function RestoreComparison({
         tone="receivable"
         icon={ShieldCheck}
         message={t('backupRestore.compareMessage', {
-          date: formatLongDate(formatLocalDate(new Date(backup.createdAt))),
+          date: formatLongDate(getDateOfTimestamp(backup.createdAt)),
         })}
       />
       {isLedgerOpen && (

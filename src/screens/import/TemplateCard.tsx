@@ -1,10 +1,7 @@
-import Download from 'lucide-react-native/icons/download';
-import Share2 from 'lucide-react-native/icons/share-2';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
 import { FailureNotice } from '../../components/FailureNotice';
 import { showToast } from '../../components/ToastHost';
@@ -21,6 +18,7 @@ import { useServices } from '../../hooks/useServices';
 import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 import { waitForPaint } from '../shared/waitForPaint';
+import { DeliveryButtons } from '../shared/DeliveryButtons';
 
 export function TemplateCard(): ReactNode {
   const { t } = useTranslation();
@@ -54,23 +52,11 @@ export function TemplateCard(): ReactNode {
         failure={templateAction.failure ?? deliveryAction.failure}
         fallbackCode="fileNotDelivered"
       />
-      <ButtonRow
-        buttons={[
-          {
-            label: t('customerImport.templateSave'),
-            icon: Download,
-            variant: 'secondary',
-            isBusy: templateAction.isRunning && selectedMethod === 'save',
-            onPress: () => templateAction.run('save'),
-          },
-          {
-            label: t('common.share'),
-            icon: Share2,
-            variant: 'secondary',
-            isBusy: templateAction.isRunning && selectedMethod === 'share',
-            onPress: () => templateAction.run('share'),
-          },
-        ]}
+      <DeliveryButtons
+        primaryMethod={null}
+        busyMethod={templateAction.isRunning ? selectedMethod : null}
+        saveLabel={t('customerImport.templateSave')}
+        onPress={templateAction.run}
       />
     </Card>
   );

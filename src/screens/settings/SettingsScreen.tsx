@@ -18,7 +18,7 @@ import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { TabHeader } from '../../components/TabHeader';
-import { formatLocalDate } from '../../domain/dates';
+import { getDateOfTimestamp } from '../../domain/dates';
 import { useCompany } from '../../hooks/useCompany';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useToday';
@@ -42,7 +42,7 @@ function useBackupAge(): string | undefined {
     ? describeRelativeDate(
         t,
         formatter,
-        formatLocalDate(new Date(status.lastBackupAt)),
+        getDateOfTimestamp(status.lastBackupAt),
         today,
       )
     : t('settings.neverBackedUp');

@@ -8,25 +8,30 @@ import type { DeliveryMethod } from '../../hooks/useFileDelivery';
 
 interface DeliveryButtonsProps {
   primaryMethod: DeliveryMethod | null;
+  busyMethod?: DeliveryMethod | null;
+  saveLabel?: string;
   onPress(method: DeliveryMethod): void;
 }
 
 export function DeliveryButtons({
   primaryMethod,
+  busyMethod = null,
+  saveLabel,
   onPress,
 }: DeliveryButtonsProps): ReactNode {
   const { t } = useTranslation();
   const getMethodProps = (
     method: DeliveryMethod,
-  ): Pick<ButtonProps, 'variant' | 'onPress'> => ({
+  ): Pick<ButtonProps, 'variant' | 'isBusy' | 'onPress'> => ({
     variant: method === primaryMethod ? 'primary' : 'secondary',
+    isBusy: method === busyMethod,
     onPress: () => onPress(method),
   });
   return (
     <ButtonRow
       buttons={[
         {
-          label: t('common.saveToFiles'),
+          label: saveLabel ?? t('common.saveToFiles'),
           icon: Download,
           ...getMethodProps('save'),
         },

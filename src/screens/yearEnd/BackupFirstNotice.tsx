@@ -3,7 +3,7 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
-import { formatLocalDate } from '../../domain/dates';
+import { getDateOfTimestamp } from '../../domain/dates';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useGetBackupStatusQuery } from '../../store/api/backupStatus';
 
@@ -18,7 +18,7 @@ export function BackupFirstNotice(): ReactNode {
   }
   const message = status.lastBackupAt
     ? t('yearEnd.changesNotBackedUp', {
-        date: formatDate(formatLocalDate(new Date(status.lastBackupAt))),
+        date: formatDate(getDateOfTimestamp(status.lastBackupAt)),
       })
     : t('yearEnd.neverBackedUp');
   return (

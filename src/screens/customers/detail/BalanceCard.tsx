@@ -19,6 +19,7 @@ import type { Customer, StatementQuery } from '../../../domain/types';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useGetUnpaidSinceDateQuery } from '../../../store/api/customers';
 import { FONT_SIZE, SPACING } from '../../../theme/metrics';
+import type { ExportFormat } from '../../../domain/fileNames';
 
 interface BalanceCardProps {
   customer: Customer;
@@ -34,7 +35,7 @@ export function BalanceCard({
   const navigation = useNavigation();
   const { formatAmount, formatDate } = useFormatter();
   const { data: unpaidSinceDate } = useGetUnpaidSinceDateQuery(id);
-  const exportStatement = (format: 'xlsx' | 'pdf'): void =>
+  const exportStatement = (format: ExportFormat): void =>
     navigation.navigate('Export', {
       kind: 'statement',
       format,
