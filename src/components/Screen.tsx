@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeProvider';
 
 /** The page background, clear of the status bar. */
@@ -20,34 +19,6 @@ export function Screen({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-/** The actions at the bottom of a stack screen, clear of the home indicator. */
-export function ScreenFooter({
-  children,
-  onLayout,
-}: Pick<ViewProps, 'children' | 'onLayout'>): ReactNode {
-  const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
-  return (
-    <View
-      onLayout={onLayout}
-      style={[
-        styles.footer,
-        {
-          backgroundColor: colors.background,
-          paddingBottom: insets.bottom + SPACING.md,
-        },
-      ]}
-    >
-      {children}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  footer: {
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.sm,
-    gap: SPACING.sm,
-  },
 });

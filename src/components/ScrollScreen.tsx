@@ -6,7 +6,8 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../theme/metrics';
-import { Screen, ScreenFooter } from './Screen';
+import { Screen } from './Screen';
+import { ScreenFooter } from './ScreenFooter';
 
 // Leaves room for the focused field's error message above the footer.
 const FOCUSED_FIELD_MARGIN = 48;

@@ -18,7 +18,7 @@ import { useValidatedForm } from '../../hooks/useValidatedForm';
 import type { Customer } from '../../domain/types';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGetCustomerQuery } from '../../store/api/customers';
-import { DiscardSheet } from '../shared/FormScreen';
+import { DiscardSheet } from '../shared/DiscardSheet';
 import { PendingScreen } from '../shared/PendingScreen';
 
 export function ReminderScreen({ route }: ScreenProps<'Reminder'>): ReactNode {

@@ -7,13 +7,14 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { Screen, ScreenFooter } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { StateView } from '../../components/StateView';
 import { useServices } from '../../hooks/useServices';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
+import { ScreenFooter } from '../../components/ScreenFooter';
 
 /** Postpones leaving the screen until `isLoading` is false. */
 function useDeferredRemoval(isLoading: boolean): void {

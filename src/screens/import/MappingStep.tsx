@@ -21,7 +21,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useLazyListCustomerNamesQuery } from '../../store/api/customerImport';
-import { DiscardSheet } from '../shared/FormScreen';
+import { DiscardSheet } from '../shared/DiscardSheet';
 import { BalanceFields } from './BalanceFields';
 import { ColumnRows } from './ColumnRows';
 import { describeImportFailure } from './describeImportFailure';

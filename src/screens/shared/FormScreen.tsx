@@ -1,13 +1,12 @@
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { ConfirmationSheet } from '../../components/Confirmation';
 import { FailureNotice } from '../../components/FailureNotice';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import type { AsyncAction } from '../../hooks/useAsyncAction';
 import type { LeaveGuard } from '../../hooks/useLeaveGuard';
+import { DiscardSheet } from './DiscardSheet';
 
 interface FormScreenProps {
   title: string;
@@ -17,28 +16,6 @@ interface FormScreenProps {
   /** Rendered above the Save button, so it stays visible with the keyboard open. */
   summary?: ReactNode;
   children: ReactNode;
-}
-
-export function DiscardSheet({
-  leaveGuard,
-}: {
-  leaveGuard: LeaveGuard;
-}): ReactNode {
-  const { t } = useTranslation();
-  return (
-    leaveGuard.isRemovalBlocked && (
-      <ConfirmationSheet
-        icon={Undo2}
-        isDestructive
-        title={t('discard.title')}
-        message={t('discard.message')}
-        confirmLabel={t('discard.confirm')}
-        cancelLabel={t('discard.cancel')}
-        onConfirm={leaveGuard.confirmLeaving}
-        onCancel={leaveGuard.cancelLeaving}
-      />
-    )
-  );
 }
 
 /** A form with a Save button, the message of a failed save, and a confirmation before discarding. */

@@ -6,7 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { IconButton } from '../../../components/IconButton';
-import { Screen, ScreenFooter } from '../../../components/Screen';
+import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { convertToFailure } from '../../../domain/failure';
 import { getSettlingPaymentType } from '../../../domain/owedAmount';
@@ -20,6 +20,7 @@ import { BalanceCard } from './BalanceCard';
 import { DeleteCustomerSheet } from './DeleteCustomerSheet';
 import { StatementFilters, type StatementFilter } from './StatementFilters';
 import { StatementTable } from './StatementTable';
+import { ScreenFooter } from '../../../components/ScreenFooter';
 
 export function CustomerDetailScreen(
   props: ScreenProps<'CustomerDetail'>,
