@@ -50,11 +50,16 @@ export function insertTestTransaction(
   });
 }
 
+export type DatedEffects = readonly (readonly [
+  date: string,
+  effectMinor: number,
+])[];
+
 /** Inserts a customer and its transactions, and resolves with its id. */
 export async function insertTestCustomer(
   database: Database,
   name: string,
-  effects: readonly (readonly [date: string, effectMinor: number])[] = [],
+  effects: DatedEffects = [],
 ): Promise<string> {
   const { id } = await insertCustomer(database, { name });
   for (const [date, effectMinor] of effects) {

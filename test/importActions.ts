@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import type { FakeServices } from './fakes/createFakeServices';
 import type { TestFile } from './importFiles';
 import { pressButton, selectTab } from './userActions';
+import { renderLedger } from './renderLedger';
 
 /** Starts on any tab and ends on the column mapping, or on the file's refusal. */
 export async function pickImportFile(
@@ -13,6 +14,13 @@ export async function pickImportFile(
   documentPicker.queueDocument(name, bytes);
   await pressButton('Choose a file');
   await screen.findByText(name);
+}
+
+/** Starts the app on an empty ledger and picks `file`. */
+export async function openMapping(file: TestFile) {
+  const app = await renderLedger({ company: { openYear: 2027 } });
+  await pickImportFile(app.services, file);
+  return app;
 }
 
 export async function showImportPreview(): Promise<void> {

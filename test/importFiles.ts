@@ -15,6 +15,12 @@ export function createCsvFile(...lines: string[]): TestFile {
   return { name: 'customers.csv', bytes: Buffer.from(lines.join('\r\n')) };
 }
 
+export const TWO_CUSTOMER_FILE = createCsvFile(
+  'Name,Phone,Balance',
+  'Harbor Café,030 5550142,1200.50',
+  'Orsa Deli,,-140.00',
+);
+
 /** A cell is a value or a SheetJS cell object. `modify` runs before the workbook is written. */
 export function createWorkbookFile(
   rowsBySheet: Record<string, unknown[][]>,

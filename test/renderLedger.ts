@@ -11,6 +11,8 @@ import {
 } from './interceptStatements';
 import { renderApp, type RenderedApp } from './renderApp';
 import { COMPANY_INPUT } from './storage/testLedgers';
+import { insertTestCustomer, type DatedEffects } from './createTestDatabase';
+import { openCustomer } from './userActions';
 
 interface RenderLedgerOptions {
   services?: FakeServices;
@@ -33,4 +35,17 @@ export async function renderLedger({
   await database.close();
   const interceptor = interceptStatements(services);
   return { ...interceptor, ...(await renderApp({ services })) };
+}
+
+/** Starts the app at the detail screen of its only customer, "Harbor Café". */
+export async function renderCustomerDetail(
+  effects: DatedEffects = [],
+  options: Omit<RenderLedgerOptions, 'seed'> = {},
+): Promise<RenderedApp & StatementInterceptor> {
+  const app = await renderLedger({
+    ...options,
+    seed: database => insertTestCustomer(database, 'Harbor Café', effects),
+  });
+  await openCustomer('Harbor Café');
+  return app;
 }

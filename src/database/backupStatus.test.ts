@@ -45,7 +45,9 @@ test('keeps the time of the oldest pending change', async () => {
 });
 
 test('a rejected write is not a pending change', async () => {
-  await expect(insertTestCustomer(database, '')).rejects.toThrow();
+  await expect(insertTestCustomer(database, '')).rejects.toMatchObject({
+    code: 'invalidInput',
+  });
   expect((await getBackupStatus(database)).oldestPendingChangeAt).toBeNull();
 });
 

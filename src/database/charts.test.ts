@@ -58,6 +58,10 @@ describe('with a customer whose balance changes sign', () => {
 test('a period without activity is a flat line', async () => {
   await insertTestCustomer(database, 'Orsa', [['2026-01-01', 5]]);
   expect(await getWeekValues('balance')).toEqual([5, 5, 5, 5, 5, 5, 5]);
+});
+
+test('hasTransactions is true with a row before the period', async () => {
+  await insertTestCustomer(database, 'Orsa', [['2026-01-01', 5]]);
   expect(await hasTransactions(database)).toBe(true);
 });
 

@@ -98,21 +98,28 @@ test('cancelling at the comparison keeps the current ledger', async () => {
   expect(getCustomerNames()).toEqual(['Luna Bistro']);
 });
 
-test('a failed replacement shows a message and keeps the current ledger open', async () => {
-  const services = await openRestoreFromSettings();
-  await unlockBackup(services);
-  jest
-    .spyOn(services.keyStore, 'set')
-    .mockRejectedValueOnce(new Error('Keystore is unavailable'));
+describe('a failed replacement', () => {
+  beforeEach(async () => {
+    const services = await openRestoreFromSettings();
+    await unlockBackup(services);
+    jest
+      .spyOn(services.keyStore, 'set')
+      .mockRejectedValueOnce(new Error('Keystore is unavailable'));
+    await pressButton('Replace with this backup');
+  });
 
-  await pressButton('Replace with this backup');
+  test('shows a message', async () => {
+    expect(
+      await screen.findByRole('alert', { name: /nothing was changed/ }),
+    ).toBeVisible();
+  });
 
-  expect(
-    await screen.findByRole('alert', { name: /nothing was changed/ }),
-  ).toBeVisible();
-  await pressButton('Cancel');
-  await selectTab('Customers');
-  expect(getCustomerNames()).toEqual(['Luna Bistro']);
+  test('keeps the current ledger open', async () => {
+    await pressButton('Cancel');
+    await selectTab('Customers');
+
+    expect(getCustomerNames()).toEqual(['Luna Bistro']);
+  });
 });
 
 test('a wrong password is reported at its field', async () => {

@@ -3,7 +3,7 @@ import { insertTestCustomer } from '../../../test/createTestDatabase';
 import { readWorkbook } from '../../../test/exportedFiles';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { restartApp } from '../../../test/renderApp';
-import { renderLedger } from '../../../test/renderLedger';
+import { renderCustomerDetail, renderLedger } from '../../../test/renderLedger';
 import {
   openCustomer,
   pressButton,
@@ -14,14 +14,8 @@ import type { PdfPreviewProps } from '../../services/types';
 
 const FAILURE_TITLE = 'The file could not be created';
 
-async function openDetail(services = createFakeServices()) {
-  const app = await renderLedger({
-    services,
-    seed: database =>
-      insertTestCustomer(database, 'Harbor Café', [['2027-02-01', 90_000]]),
-  });
-  await openCustomer('Harbor Café');
-  return app;
+function openDetail(services = createFakeServices()) {
+  return renderCustomerDetail([['2027-02-01', 90_000]], { services });
 }
 
 /** Opens a PDF whose preview waits for the test to call the returned callbacks. */
@@ -171,6 +165,9 @@ test("the app's own copy is removed at the next launch", async () => {
   const { fileSystem } = services;
   await pressButton('Export Excel');
   await screen.findByText('Your Excel file is ready');
+  expect(
+    await fileSystem.listFileNames(fileSystem.exportDirectory),
+  ).toHaveLength(1);
 
   await restartApp(services);
 

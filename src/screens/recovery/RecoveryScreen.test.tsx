@@ -49,16 +49,27 @@ test('Try again shows a message when the ledger is still locked', async () => {
   expect(screen.getByText('Your books are still locked.')).toBeVisible();
 });
 
-test('Start fresh leads to setup and keeps the locked file', async () => {
-  const { services } = await renderWithoutKey();
-  const { databasePath } = await getCurrentLedger(services);
-
+async function startFresh() {
   await pressButton('Start fresh');
   await pressButton('Start with empty books');
+}
+
+test('Start fresh leads to setup', async () => {
+  await renderWithoutKey();
+
+  await startFresh();
 
   expect(
     screen.getByRole('heading', { name: 'Welcome to Saldora' }),
   ).toBeVisible();
+});
+
+test('Start fresh keeps the locked file', async () => {
+  const { services } = await renderWithoutKey();
+  const { databasePath } = await getCurrentLedger(services);
+
+  await startFresh();
+
   expect(await services.fileSystem.exists(databasePath)).toBe(true);
 });
 

@@ -1,10 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 import { insertCustomer } from '../../database/customers';
-import { insertTestCustomer } from '../../../test/createTestDatabase';
-import { createFakeServices } from '../../../test/fakes/createFakeServices';
-import { renderLedger } from '../../../test/renderLedger';
-import { setTimeZone } from '../../../test/setTimeZone';
+import { renderCustomerDetail, renderLedger } from '../../../test/renderLedger';
 import {
   addTransaction,
   fillField,
@@ -16,15 +12,6 @@ import {
   selectOption,
 } from '../../../test/userActions';
 
-async function renderCustomer(effects = [], options = {}) {
-  const app = await renderLedger({
-    ...options,
-    seed: database => insertTestCustomer(database, 'Harbor Café', effects),
-  });
-  await openCustomer('Harbor Café');
-  return app;
-}
-
 describe('a new transaction', () => {
   test.each([
     [10000, 'Payment received, Jun 14, Credit 40.00, Balance 60.00'],
@@ -32,7 +19,7 @@ describe('a new transaction', () => {
   ])(
     'Payment presets the type that reduces a balance of %d',
     async (balanceMinor, expectedRow) => {
-      await renderCustomer([['2027-03-01', balanceMinor]]);
+      await renderCustomerDetail([['2027-03-01', balanceMinor]]);
       await pressButton('Payment');
       await fillField('Amount', '40');
 
@@ -43,7 +30,7 @@ describe('a new transaction', () => {
   );
 
   test('Settle in full brings the balance to zero', async () => {
-    await renderCustomer([['2027-03-01', 1448000]]);
+    await renderCustomerDetail([['2027-03-01', 1448000]]);
     await pressButton('Add transaction');
 
     await pressButton('Settle in full · €14,480.00');
@@ -55,7 +42,7 @@ describe('a new transaction', () => {
   });
 
   test('the new balance is shown before saving', async () => {
-    await renderCustomer([['2027-03-01', 10000]]);
+    await renderCustomerDetail([['2027-03-01', 10000]]);
     await pressButton('Payment');
 
     await fillField('Amount', '130');
@@ -64,7 +51,7 @@ describe('a new transaction', () => {
   });
 
   test('the row shows the chosen date, document number and description', async () => {
-    await renderCustomer();
+    await renderCustomerDetail();
     await pressButton('Add transaction');
     await fillField('Amount', '42');
     await pickDate('Date', '2027-02-03');
@@ -79,7 +66,7 @@ describe('a new transaction', () => {
   });
 
   test('a save is confirmed with a toast', async () => {
-    await renderCustomer();
+    await renderCustomerDetail();
 
     await addTransaction('Invoice issued', '42');
 
@@ -87,7 +74,7 @@ describe('a new transaction', () => {
   });
 
   test('pressing Save twice writes one row', async () => {
-    await renderCustomer();
+    await renderCustomerDetail();
     await pressButton('Add transaction');
     await fillField('Amount', '42');
     const saveButton = screen.getByRole('button', { name: 'Save' });
@@ -102,7 +89,7 @@ describe('a new transaction', () => {
   });
 
   test('a failed save shows a message and keeps the input', async () => {
-    const { failStatements } = await renderCustomer();
+    const { failStatements } = await renderCustomerDetail();
     failStatements(/INSERT INTO transactions/);
 
     await addTransaction('Invoice issued', '42');
@@ -116,7 +103,7 @@ describe('a new transaction', () => {
   });
 
   test('a balance above the limit is refused with the cause', async () => {
-    await renderCustomer([['2027-03-01', 99999999999999]]);
+    await renderCustomerDetail([['2027-03-01', 99999999999999]]);
 
     await addTransaction('Invoice issued', '0.01');
 
@@ -128,81 +115,9 @@ describe('a new transaction', () => {
   });
 });
 
-describe('the date', () => {
-  test('defaults to the local day just after midnight in Istanbul', async () => {
-    setTimeZone('Europe/Istanbul');
-    await renderCustomer([], {
-      services: createFakeServices({
-        currentTime: new Date('2026-12-31T21:30:00Z'),
-      }),
-    });
-
-    await pressButton('Add transaction');
-
-    expect(
-      screen.getByRole('button', { name: 'Date, Jan 1, 2027' }),
-    ).toBeVisible();
-  });
-
-  test.each(['America/Mexico_City', 'Europe/Madrid'])(
-    'stays the picked day in %s',
-    async timeZone => {
-      setTimeZone(timeZone);
-      await renderCustomer();
-      await pressButton('Add transaction');
-      await fillField('Amount', '42');
-      await pickDate('Date', '2027-01-01');
-
-      await pressButton('Save');
-
-      expect(getStatementRows()[0]).toMatch(/^Invoice issued, Jan 1,/);
-    },
-  );
-
-  test('follows the clock when the app returns to the foreground', async () => {
-    const { services } = await renderCustomer();
-    services.clock.setCurrentTime(new Date(2027, 5, 15, 8));
-    const [, onAppStateChange] = AppState.addEventListener.mock.calls.findLast(
-      ([eventName]) => eventName === 'change',
-    );
-
-    act(() => onAppStateChange('active'));
-    await pressButton('Add transaction');
-
-    expect(
-      screen.getByRole('button', { name: 'Date, Jun 15, 2027' }),
-    ).toBeVisible();
-  });
-
-  test('is not substituted when today is outside the open year', async () => {
-    await renderCustomer([], { company: { openYear: 2026 } });
-
-    await addTransaction('Invoice issued', '42');
-
-    expect(screen.getByRole('alert', { name: 'Choose a date.' })).toBeVisible();
-  });
-
-  test('opens its picker when Save is pressed without one', async () => {
-    await renderCustomer([], { company: { openYear: 2026 } });
-
-    await addTransaction('Invoice issued', '42');
-
-    expect(await screen.findByTestId('date-picker')).toBeVisible();
-  });
-
-  test('links to the year-end screen when today is outside the open year', async () => {
-    await renderCustomer([], { company: { openYear: 2026 } });
-    await pressButton('Add transaction');
-
-    await pressButton(/^Your books are still in 2026/);
-
-    expect(screen.getByLabelText('Type 2026 to confirm')).toBeVisible();
-  });
-});
-
 describe('an existing transaction', () => {
   test('an edit recalculates the running balances', async () => {
-    await renderCustomer([
+    await renderCustomerDetail([
       ['2027-03-01', 70000],
       ['2027-03-01', -25000],
     ]);
@@ -219,7 +134,7 @@ describe('an existing transaction', () => {
   });
 
   test('the new balance of an edit counts the transaction once', async () => {
-    await renderCustomer([
+    await renderCustomerDetail([
       ['2027-03-01', 70000],
       ['2027-03-02', -25000],
     ]);
@@ -252,7 +167,7 @@ describe('an existing transaction', () => {
   });
 
   test('a long press opens the sheet from which it is deleted', async () => {
-    await renderCustomer([['2027-03-01', 70000]]);
+    await renderCustomerDetail([['2027-03-01', 70000]]);
     fireEvent(
       screen.getByRole('button', { name: /^Invoice issued/ }),
       'longPress',

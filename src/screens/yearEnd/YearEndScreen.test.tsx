@@ -79,19 +79,26 @@ test.each(['2026', '٢٠٢٦', '２０２６'])(
   },
 );
 
-test('a failed transfer shows a message and leaves the year open', async () => {
-  const { failStatements } = await renderYearEnd();
-  failStatements(/INSERT INTO transactions/);
+describe('a failed transfer', () => {
+  beforeEach(async () => {
+    const { failStatements } = await renderYearEnd();
+    failStatements(/INSERT INTO transactions/);
+    await confirmClosing();
+  });
 
-  await confirmClosing();
+  test('shows a message', () => {
+    expect(
+      screen.getByRole('alert', { name: 'Transfer failed, no changes made' }),
+    ).toBeVisible();
+  });
 
-  expect(
-    screen.getByRole('alert', { name: 'Transfer failed, no changes made' }),
-  ).toBeVisible();
-  await pressButton('Back');
-  expect(
-    screen.getByRole('button', { name: 'Fiscal year 2026' }),
-  ).toBeVisible();
+  test('leaves the year open', async () => {
+    await pressButton('Back');
+
+    expect(
+      screen.getByRole('button', { name: 'Fiscal year 2026' }),
+    ).toBeVisible();
+  });
 });
 
 test('closing from a transaction form returns to its input, dated today', async () => {

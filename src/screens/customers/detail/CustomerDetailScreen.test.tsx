@@ -3,7 +3,10 @@ import { Linking } from 'react-native';
 import { insertCustomer } from '../../../database/customers';
 import { closeFiscalYear } from '../../../database/yearEnd';
 import { insertTestCustomer } from '../../../../test/createTestDatabase';
-import { renderLedger } from '../../../../test/renderLedger';
+import {
+  renderCustomerDetail,
+  renderLedger,
+} from '../../../../test/renderLedger';
 import {
   addTransaction,
   flushUpdates,
@@ -14,14 +17,6 @@ import {
   selectTab,
 } from '../../../../test/userActions';
 
-async function renderDetail(effects) {
-  const app = await renderLedger({
-    seed: database => insertTestCustomer(database, 'Harbor Café', effects),
-  });
-  await openCustomer('Harbor Café');
-  return app;
-}
-
 async function filterFrom(date) {
   await pressButton('All dates');
   await pickDate('From', date);
@@ -29,13 +24,13 @@ async function filterFrom(date) {
 }
 
 test('a customer without transactions shows the empty year', async () => {
-  await renderDetail([]);
+  await renderCustomerDetail([]);
 
   expect(screen.getByText('No transactions in this year')).toBeVisible();
 });
 
 test('amounts that sum to zero show Settled without a minus sign', async () => {
-  await renderDetail([
+  await renderCustomerDetail([
     ['2027-01-05', 10],
     ['2027-01-06', 20],
     ['2027-01-07', -30],
@@ -46,7 +41,9 @@ test('amounts that sum to zero show Settled without a minus sign', async () => {
 });
 
 test('a failed refresh shows an error in place of the previous balance', async () => {
-  const { failStatements } = await renderDetail([['2027-01-05', 10000]]);
+  const { failStatements } = await renderCustomerDetail([
+    ['2027-01-05', 10000],
+  ]);
   failStatements(/AS taxNumber/);
 
   await addTransaction('Invoice issued', '5');
@@ -56,7 +53,7 @@ test('a failed refresh shows an error in place of the previous balance', async (
 });
 
 test('a partial payment does not move the unpaid date', async () => {
-  await renderDetail([
+  await renderCustomerDetail([
     ['2027-01-05', 10000],
     ['2027-03-01', 20000],
     ['2027-06-01', -1000],
@@ -66,7 +63,7 @@ test('a partial payment does not move the unpaid date', async () => {
 });
 
 test('a date range starts from the balance brought forward', async () => {
-  await renderDetail([
+  await renderCustomerDetail([
     ['2027-03-31', 8000],
     ['2027-04-01', 2000],
   ]);
@@ -80,7 +77,7 @@ test('a date range starts from the balance brought forward', async () => {
 });
 
 test('a range without transactions shows a message below the balance brought forward', async () => {
-  await renderDetail([['2027-03-31', 56000]]);
+  await renderCustomerDetail([['2027-03-31', 56000]]);
 
   await filterFrom('2027-06-01');
 
@@ -91,7 +88,7 @@ test('a range without transactions shows a message below the balance brought for
 });
 
 test('Last month filters to the previous calendar month', async () => {
-  await renderDetail([
+  await renderCustomerDetail([
     ['2027-05-31', 8000],
     ['2027-06-01', 2000],
   ]);
@@ -105,7 +102,9 @@ test('Last month filters to the previous calendar month', async () => {
 });
 
 test('reaching the end of the table loads the next page', async () => {
-  await renderDetail(Array.from({ length: 60 }, () => ['2027-03-01', 100]));
+  await renderCustomerDetail(
+    Array.from({ length: 60 }, () => ['2027-03-01', 100]),
+  );
   const getLoadedRowCount = () =>
     screen.getByTestId('statement-table').props.data[0].data.length;
   expect(getLoadedRowCount()).toBe(50);
@@ -138,7 +137,7 @@ test.each([
 
 describe('deleting a customer', () => {
   test('the confirmation names the transaction count and the balance', async () => {
-    await renderDetail([
+    await renderCustomerDetail([
       ['2027-03-01', 8000],
       ['2027-04-01', 2000],
     ]);
@@ -153,7 +152,7 @@ describe('deleting a customer', () => {
   });
 
   test('the customer leaves the list', async () => {
-    await renderDetail([['2027-03-01', 8000]]);
+    await renderCustomerDetail([['2027-03-01', 8000]]);
     await pressButton('Delete customer');
 
     await pressButton('Delete permanently');

@@ -1,6 +1,5 @@
 import { createDocumentContext } from '../../../test/exportedFiles';
 import { getBucketEndDates } from '../../domain/chartBuckets';
-import { listCustomerBars } from './customerBars';
 import {
   calculateLineChartLayout,
   type LineChartLayout,
@@ -50,18 +49,3 @@ test.each([
     expect(createYearLayout().findNearestIndex(x)).toBe(expectedIndex);
   },
 );
-
-test('"Others" does not set the scale of the bars', () => {
-  const topCustomers = {
-    customers: [
-      { id: '1', name: 'Nordmühle', valueMinor: -400, changeMinor: 0 },
-      { id: '2', name: 'Orsa Deli', valueMinor: 100, changeMinor: 0 },
-    ],
-    others: { customerCount: 30, valueMinor: 2000, changeMinor: 0 },
-  };
-  const bars = listCustomerBars(
-    { metric: 'balance', topCustomers },
-    createDocumentContext(),
-  );
-  expect(bars.map(bar => bar.lengthRatio)).toEqual([1, 0.25, 1]);
-});
