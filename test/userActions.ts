@@ -75,7 +75,7 @@ export function getStatementRows(): string[] {
 
 /** Returns the names in the customer list, in order. */
 export function getCustomerNames(): string[] {
-  return getButtonLabels(/, (Customer owes|We owe|Settled), /).map(
-    label => label.split(', ')[0],
+  return getButtonLabels(/, (Customer owes|We owe|Settled), /).map(label =>
+    label.slice(0, label.indexOf(', ')),
   );
 }

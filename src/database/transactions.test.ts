@@ -202,7 +202,7 @@ describe.each([
     await insertEffect('2028-03-01', 5);
     await reopenFiscalYear(database, 2027);
     const { rows } = await getStatementPage(database, { customerId, year });
-    transaction = rows[0];
+    transaction = rows[0] as Transaction;
   });
 
   test('reports the reason', () => {

@@ -4,8 +4,15 @@ import {
   sortCustomers,
 } from './customerList';
 import { buildCustomerSearchText } from './textNormalization';
+import type { OwedDirection } from './owedAmount';
+import type { CustomerSort, Language } from './preferences';
+import type { CustomerSummary } from './types';
 
-function createCustomer(name, balanceMinor = 0, contact = {}) {
+function createCustomer(
+  name: string,
+  balanceMinor = 0,
+  contact = {},
+): CustomerSummary {
   return {
     id: name,
     name,
@@ -15,11 +22,13 @@ function createCustomer(name, balanceMinor = 0, contact = {}) {
   };
 }
 
-const createCustomers = names => names.map(name => createCustomer(name));
-const getNames = customers => customers.map(customer => customer.name);
+const createCustomers = (names: string[]) =>
+  names.map(name => createCustomer(name));
+const getNames = (customers: readonly CustomerSummary[]) =>
+  customers.map(customer => customer.name);
 
 describe('createNameSorter', () => {
-  test.each([
+  test.each<[Language, string[], string[]]>([
     ['tr', ['Zeki', 'Çelik', 'Cuma'], ['Cuma', 'Çelik', 'Zeki']],
     ['en', ['Zeki', 'Çelik', 'Cuma'], ['Çelik', 'Cuma', 'Zeki']],
     ['es', ['Ñu', 'Oca', 'Nuez'], ['Nuez', 'Ñu', 'Oca']],
@@ -44,7 +53,9 @@ describe('createNameSorter', () => {
     const sortByName = createNameSorter('en');
     sortByName([createCustomer('Luna', 100)]);
 
-    expect(sortByName([createCustomer('Luna', 250)])[0].balanceMinor).toBe(250);
+    expect(sortByName([createCustomer('Luna', 250)])[0]?.balanceMinor).toBe(
+      250,
+    );
   });
 });
 
@@ -56,7 +67,7 @@ describe('sortCustomers', () => {
     createCustomer('Orsa', 100),
   ];
 
-  test.each([
+  test.each<[CustomerSort, string[]]>([
     ['name', ['Alder', 'Harbor', 'Luna', 'Orsa']],
     ['highestBalance', ['Harbor', 'Orsa', 'Alder', 'Luna']],
     ['lowestBalance', ['Luna', 'Alder', 'Orsa', 'Harbor']],
@@ -93,7 +104,7 @@ describe('filterCustomers', () => {
     );
   });
 
-  test.each([
+  test.each<[OwedDirection, string[]]>([
     ['customerOwes', ['İPEK IŞIK']],
     ['weOwe', ['Épicerie Noël']],
   ])('the direction %s keeps %j', (direction, expectedNames) => {

@@ -8,7 +8,7 @@ test.each([
   ['tableFontSize', '12.5', 14],
   ['companyFontSize', 'large', 24],
   ['customerSort', 'constructor', 'name'],
-])(
+] as const)(
   'the invalid %s "%s" falls back to %s',
   (name, storedValue, expectedValue) => {
     const preferences = readPreferences(

@@ -1,7 +1,8 @@
 import { createFormatter } from './formatter';
+import type { Language } from '../domain/preferences';
 
-function createTestFormatter(locale, currencyCode = 'EUR') {
-  const [language, regionCode] = locale.split('-');
+function createTestFormatter(locale: string, currencyCode = 'EUR') {
+  const [language, regionCode] = locale.split('-') as [Language, string];
   return createFormatter({ language, regionCode, currencyCode });
 }
 

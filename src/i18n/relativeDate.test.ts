@@ -1,8 +1,9 @@
 import { createI18n } from './createI18n';
 import { createDateFormatter } from './dateFormatter';
 import { describeRelativeDate } from './relativeDate';
+import type { Language } from '../domain/preferences';
 
-function describeDate(language, date) {
+function describeDate(language: Language, date: string) {
   return describeRelativeDate(
     createI18n(language).t,
     createDateFormatter(language, `${language}-GB`),

@@ -1,3 +1,4 @@
+import type { ResourceKey } from 'i18next';
 import { LANGUAGES } from '../domain/preferences';
 import { createI18n } from './createI18n';
 import currencyNames from './currencyNames.json';
@@ -5,7 +6,10 @@ import { TRANSLATIONS } from './translations';
 
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
 
-function flattenTexts(node, prefix = '') {
+function flattenTexts(
+  node: ResourceKey,
+  prefix = '',
+): [key: string, text: string][] {
   return Object.entries(node).flatMap(([name, value]) =>
     typeof value === 'string'
       ? [[prefix + name, value]]
@@ -13,7 +17,7 @@ function flattenTexts(node, prefix = '') {
   );
 }
 
-function listPlaceholders(text) {
+function listPlaceholders(text: string): string[] {
   return [...new Set(text.match(/{{[^}]*}}/g))].sort();
 }
 
@@ -74,7 +78,7 @@ test.each([
   ['ar', 2, 'قبل يومين'],
   ['ar', 3, 'قبل 3 أيام'],
   ['ar', 41, 'قبل 41 يومًا'],
-])(
+] as const)(
   'selects the %s plural form for %d without a built-in Intl.PluralRules',
   (language, count, expectedText) => {
     expect(createI18n(language).t('relativeDate.daysAgo', { count })).toBe(

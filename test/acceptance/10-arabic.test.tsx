@@ -5,7 +5,7 @@ import { restartApp } from '../renderApp';
 import { renderLedger } from '../renderLedger';
 import { pressButton, selectOption, selectTab } from '../userActions';
 
-async function chooseLanguage(languageName) {
+async function chooseLanguage(languageName: string) {
   const { services } = await renderLedger();
   await selectTab('Settings');
   await pressButton('Language, English');

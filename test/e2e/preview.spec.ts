@@ -1,6 +1,6 @@
-import { expect, test } from '@playwright/test';
+import { expect, test, type Locator, type Page } from '@playwright/test';
 
-async function setUpCompany(page) {
+async function setUpCompany(page: Page) {
   await page.goto('/');
   await page
     .getByLabel('Company name')
@@ -8,7 +8,7 @@ async function setUpCompany(page) {
   await page.getByRole('button', { name: 'Get started' }).click();
 }
 
-async function addCustomer(page, openingBalance) {
+async function addCustomer(page: Page, openingBalance: string) {
   await page.getByRole('button', { name: 'Add customer' }).click();
   await page.getByLabel('Name', { exact: true }).fill('Harbor Café');
   await page
@@ -16,6 +16,14 @@ async function addCustomer(page, openingBalance) {
     .fill(openingBalance);
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByText('Customer saved')).toBeVisible();
+}
+
+async function getBoundingBox(locator: Locator) {
+  const box = await locator.boundingBox();
+  if (box === null) {
+    throw new Error(`${locator} is not visible`);
+  }
+  return box;
 }
 
 test('the preview keeps the ledger across a reload', async ({ page }) => {
@@ -43,7 +51,7 @@ test('12,480,000.00 stays whole at table font 22 on a 320-point screen', async (
   const amounts = page.getByText('12,480,000.00', { exact: true });
   await expect(amounts).toHaveCount(2);
   for (const amount of await amounts.all()) {
-    const { x, width, height } = await amount.boundingBox();
+    const { x, width, height } = await getBoundingBox(amount);
     expect(x + width).toBeLessThan(320 - 16);
     expect(height).toBeLessThan(2 * 22);
   }
@@ -77,11 +85,11 @@ test('Arabic mirrors the tab bar after the restart', async ({ page }) => {
 
   await page.reload();
 
-  const customersTab = await page
-    .getByRole('tab', { name: 'العملاء' })
-    .boundingBox();
-  const settingsTab = await page
-    .getByRole('tab', { name: 'الإعدادات' })
-    .boundingBox();
+  const customersTab = await getBoundingBox(
+    page.getByRole('tab', { name: 'العملاء' }),
+  );
+  const settingsTab = await getBoundingBox(
+    page.getByRole('tab', { name: 'الإعدادات' }),
+  );
   expect(customersTab.x).toBeGreaterThan(settingsTab.x);
 });

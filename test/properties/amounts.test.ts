@@ -56,16 +56,15 @@ test('arbitrary text gives a valid amount or an error that has a message', () =>
 
   fc.assert(
     fc.property(texts, fc.constantFrom('.', ','), (text, decimalSeparator) => {
-      const { amountMinor, errorCode } = parseAmountMinor(
-        text,
-        decimalSeparator,
-      );
-      const isValidAmount =
-        Number.isInteger(amountMinor) &&
-        amountMinor > 0 &&
-        amountMinor <= MAX_AMOUNT_MINOR;
+      const result = parseAmountMinor(text, decimalSeparator);
 
-      expect(isValidAmount || errorCode in en.errors).toBe(true);
+      const isValid =
+        'errorCode' in result
+          ? result.errorCode in en.errors
+          : Number.isInteger(result.amountMinor) &&
+            result.amountMinor > 0 &&
+            result.amountMinor <= MAX_AMOUNT_MINOR;
+      expect(isValid).toBe(true);
     }),
     { ...PARAMETERS, numRuns: 3000 },
   );

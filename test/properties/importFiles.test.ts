@@ -103,12 +103,12 @@ test('a compressed workbook with one flipped bit reads the same or is refused by
     fc.property(fc.nat(bytes.length - 1), fc.nat(7), (byteIndex, bitIndex) => {
       const damagedBytes = Buffer.from(bytes);
       // eslint-disable-next-line no-bitwise
-      damagedBytes[byteIndex] ^= 1 << bitIndex;
+      damagedBytes[byteIndex] = bytes.readUInt8(byteIndex) ^ (1 << bitIndex);
       let outcome;
       try {
         outcome = parseSpreadsheet('customers.xlsx', damagedBytes).sheets;
       } catch (error) {
-        outcome = error.code;
+        outcome = error instanceof AppError ? error.code : error;
       }
 
       expect([expectedSheets, ...IMPORT_ERROR_CODES]).toContainEqual(outcome);

@@ -38,7 +38,7 @@ test.each([
 test.each(['00418', '="00418"', "'00418"])('keeps the zeros of %s', text => {
   const { customers } = previewFile(createCsvFile('Name,Tax ID', `A,${text}`));
 
-  expect(customers[0].taxNumber).toBe('00418');
+  expect(customers[0]?.taxNumber).toBe('00418');
 });
 
 test.each(['"Luna,5', '"Luna" Bistro,5'])('names the row of %s', line => {

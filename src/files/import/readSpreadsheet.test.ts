@@ -5,6 +5,7 @@ import {
   previewFile,
 } from '../../../test/importFiles';
 import { readDocumentBytes } from './readSpreadsheet';
+import { createPickedDocument } from '../../../dev/services/memoryFileSystem';
 
 const OVERSIZED_BYTE_COUNT = 5 * 1024 * 1024 + 1;
 
@@ -12,10 +13,10 @@ function createNames(count: number): string[] {
   return ['Name', ...Array.from({ length: count }, (_, index) => `C${index}`)];
 }
 
-async function pickDocument(bytes: Uint8Array) {
-  const { documentPicker, fileSystem } = createFakeServices();
-  documentPicker.queueDocument('customers.csv', bytes);
-  return { fileSystem, document: await documentPicker.pickDocument() };
+function createDocument(bytes: Uint8Array) {
+  const { fileSystem } = createFakeServices();
+  const document = createPickedDocument(fileSystem, 'customers.csv', bytes);
+  return { fileSystem, document };
 }
 
 test('accepts 20,000 rows below the header', () => {
@@ -50,7 +51,7 @@ test('refuses an oversized document without copying it', async () => {
 });
 
 test('refuses an oversized document whose provider reports no size', async () => {
-  const { fileSystem, document } = await pickDocument(
+  const { fileSystem, document } = createDocument(
     new Uint8Array(OVERSIZED_BYTE_COUNT),
   );
 
@@ -60,7 +61,7 @@ test('refuses an oversized document whose provider reports no size', async () =>
 });
 
 test('deletes the temporary copy', async () => {
-  const { fileSystem, document } = await pickDocument(Buffer.from('Name'));
+  const { fileSystem, document } = createDocument(Buffer.from('Name'));
 
   await readDocumentBytes(fileSystem, document);
 

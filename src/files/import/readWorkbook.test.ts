@@ -10,10 +10,8 @@ import { createI18n } from '../../i18n/createI18n';
 import { buildTemplate } from './templateWorkbook';
 import { parseSpreadsheet } from './readSpreadsheet';
 
-const ROWS = [
-  ['Name', 'Balance'],
-  ['Orsa', 415.2],
-];
+const HEADER = ['Name', 'Balance'];
+const ROWS = [HEADER, ['Orsa', 415.2]];
 
 function createContainer(entryName: string, fileType: string): Uint8Array {
   const container = CFB.utils.cfb_new();
@@ -49,12 +47,12 @@ test.each([
     ],
   });
 
-  expect(previewFile(file).customers[0].phone).toBe(phone);
+  expect(previewFile(file).customers[0]?.phone).toBe(phone);
 });
 
 test('reads the value of an amount that its format rounds', () => {
   const file = createWorkbookFile({
-    Customers: [ROWS[0], ['Orsa', { t: 'n', v: 415.2, z: '#,##0' }]],
+    Customers: [HEADER, ['Orsa', { t: 'n', v: 415.2, z: '#,##0' }]],
   });
 
   expect(previewBalances(file)).toEqual([['Orsa', 41520]]);
@@ -65,7 +63,7 @@ test.each([
   ['a percentage', { t: 'n', v: 0.12, z: '0%' }],
   ['a formula error', { t: 'e', v: 0x17 }],
 ])('does not read %s as an amount', (_, cell) => {
-  const file = createWorkbookFile({ Customers: [ROWS[0], ['Orsa', cell]] });
+  const file = createWorkbookFile({ Customers: [HEADER, ['Orsa', cell]] });
 
   expect(previewSkipCauses(file)).toEqual([[2, 'amountUnreadable']]);
 });

@@ -15,8 +15,9 @@ import {
   pressButton,
   selectTab,
 } from '../../../test/userActions';
+import type { FakeServices } from '../../../test/fakes/createFakeServices';
 
-let backupBytes;
+let backupBytes: Uint8Array;
 
 beforeAll(async () => {
   const services = createBackupDevice();
@@ -26,12 +27,12 @@ beforeAll(async () => {
   );
 });
 
-async function pickBackup(services, bytes = backupBytes) {
+async function pickBackup(services: FakeServices, bytes = backupBytes) {
   services.documentPicker.queueDocument('backup.saldora', bytes);
   await pressButton('Choose backup file');
 }
 
-async function unlockBackup(services, password = PASSWORD) {
+async function unlockBackup(services: FakeServices, password = PASSWORD) {
   await pickBackup(services);
   await fillField('Password', password);
   await pressButton('Open backup');

@@ -7,7 +7,7 @@ import {
   pressButton,
 } from '../../../test/userActions';
 
-async function renderCustomer(balanceMinor) {
+async function renderCustomer(balanceMinor: number) {
   const { services } = await renderLedger({
     seed: database =>
       insertTestCustomer(database, 'Roth & Vey', [

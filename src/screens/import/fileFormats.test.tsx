@@ -10,7 +10,7 @@ import { renderLedger } from '../../../test/renderLedger';
 import { getCustomerNames, pressButton } from '../../../test/userActions';
 
 const HEADER = 'Name,Balance';
-const LINES = ['Harbor Café,9000.00', 'Orsa Deli,-415.20'];
+const LINES = ['Harbor Café,9000.00', 'Orsa Deli,-415.20'] as const;
 
 test.each([
   ['commas', createCsvFile(HEADER, ...LINES)],

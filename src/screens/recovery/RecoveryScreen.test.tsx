@@ -6,11 +6,14 @@ import {
   getCurrentLedger,
 } from '../../../test/storage/testLedgers';
 import { getCustomerNames, pressButton } from '../../../test/userActions';
+import type { Database } from '../../database/database';
 
-async function createDevice(changeDatabase = async _database => {}) {
+async function createDevice(
+  changeDatabase?: (database: Database) => Promise<unknown>,
+) {
   const services = createFakeServices();
   const database = await createTestLedger(services, 'Atlas Wholesale', 5500);
-  await changeDatabase(database);
+  await changeDatabase?.(database);
   await database.close();
   return services;
 }

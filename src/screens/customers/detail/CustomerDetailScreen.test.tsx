@@ -17,7 +17,7 @@ import {
   selectTab,
 } from '../../../../test/userActions';
 
-async function filterFrom(date) {
+async function filterFrom(date: string) {
   await pressButton('All dates');
   await pickDate('From', date);
   await pressButton('Show these dates');
