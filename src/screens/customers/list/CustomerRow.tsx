@@ -11,8 +11,8 @@ import { useToday } from '../../../hooks/useToday';
 import { describeRelativeDate } from '../../../i18n/relativeDate';
 import { CustomerIdentity } from '../../shared/CustomerIdentity';
 
-interface CustomerRowProps {
-  customer: CustomerSummary;
+// The fields are separate props, so a refetch redraws only the rows that changed.
+interface CustomerRowProps extends CustomerSummary {
   /** Replaces the time since the last transaction. */
   unpaidSinceDate?: string;
   isFirst: boolean;
@@ -21,7 +21,10 @@ interface CustomerRowProps {
 }
 
 function Row({
-  customer,
+  id,
+  name,
+  balanceMinor,
+  lastTransactionDate,
   unpaidSinceDate,
   isFirst,
   isLast,
@@ -30,7 +33,6 @@ function Row({
   const { t } = useTranslation();
   const formatter = useFormatter();
   const today = useToday();
-  const { id, name, balanceMinor, lastTransactionDate } = customer;
 
   function getCaption(): string {
     if (unpaidSinceDate) {

@@ -29,7 +29,7 @@ export function CustomersScreen(): ReactNode {
   );
   const renderCustomer: ListRenderItem<CustomerSummary> = ({ item, index }) => (
     <CustomerRow
-      customer={item}
+      {...item}
       unpaidSinceDate={unpaidSinceDates?.[item.id]}
       isFirst={index === 0}
       isLast={index === lastIndex}
@@ -58,7 +58,7 @@ export function CustomersScreen(): ReactNode {
         ref={listRef}
         data={customers}
         renderItem={renderCustomer}
-        windowSize={7}
+        windowSize={5}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
