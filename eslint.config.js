@@ -23,7 +23,8 @@ const importZones = [
   ...LAYERS.slice(1).map((layer, index) => ({
     target: `./src/${layer}`,
     from: toSourcePaths(LAYERS.slice(0, index + 1)),
-    except: ['./routes.ts'],
+    // Screens take their prop types from the route list.
+    except: layer === 'screens' ? ['./routes.ts'] : [],
   })),
   {
     target: toSourcePaths(PRESENTATION_DIRECTORIES),
@@ -44,7 +45,23 @@ module.exports = [
   { ignores: ['android', 'ios', 'build', '**/.expo', 'test-results'] },
   ...reactNativeConfig,
   {
-    rules: { 'react/react-in-jsx-scope': 'off' },
+    plugins: { import: importPlugin },
+    rules: {
+      'import/no-duplicates': 'error',
+      'import/order': [
+        'error',
+        {
+          groups: [['builtin', 'external'], 'parent', 'sibling'],
+          'newlines-between': 'never',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+      'react/react-in-jsx-scope': 'off',
+    },
+  },
+  {
+    files: ['src/screens/customers/list/*.test.tsx'],
+    rules: { 'import/order': 'off' },
   },
   {
     files: ['*.js', 'scripts/**', 'dev/**', ...TEST_FILES],
@@ -57,7 +74,6 @@ module.exports = [
       parser: typescriptEslint.parser,
       parserOptions: { projectService: true, tsconfigRootDir: __dirname },
     },
-    plugins: { import: importPlugin },
     settings: {
       'import/resolver': { node: { extensions: ['.ts', '.tsx', '.json'] } },
     },

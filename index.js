@@ -1,5 +1,4 @@
 import { registerRootComponent } from 'expo';
-
 import { App } from './src/App';
 import { createNativeServices } from './src/services/native/createNativeServices';
 

@@ -1,7 +1,6 @@
 // Runs the parts of a release build that need neither Xcode nor the Android SDK.
 const fs = require('node:fs');
 const path = require('node:path');
-
 const {
   runCodegen,
   verifyAutolinking,

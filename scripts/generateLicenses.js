@@ -2,7 +2,6 @@
 // dependencies, of each package in the release bundle, and of bundled sources.
 const fs = require('node:fs');
 const path = require('node:path');
-
 const { buildReleaseBundle } = require('./release/bundle');
 const { PROJECT_DIRECTORY } = require('./release/runCommand');
 

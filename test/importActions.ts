@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import type { FakeServices } from './fakes/createFakeServices';
 import type { TestFile } from './importFiles';
-import { pressButton, selectTab } from './userActions';
 import { renderLedger } from './renderLedger';
+import { pressButton, selectTab } from './userActions';
 
 /** Starts on any tab and ends on the column mapping, or on the file's refusal. */
 export async function pickImportFile(

@@ -1,6 +1,7 @@
 import type { Database } from '../src/database/database';
 import type { CompanyInput } from '../src/domain/types';
 import { createLedger } from '../src/files/storage/createLedger';
+import { insertTestCustomer, type DatedEffects } from './createTestDatabase';
 import {
   createFakeServices,
   type FakeServices,
@@ -11,7 +12,6 @@ import {
 } from './interceptStatements';
 import { renderApp, type RenderedApp } from './renderApp';
 import { COMPANY_INPUT } from './storage/testLedgers';
-import { insertTestCustomer, type DatedEffects } from './createTestDatabase';
 import { openCustomer } from './userActions';
 
 interface RenderLedgerOptions {

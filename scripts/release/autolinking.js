@@ -1,6 +1,5 @@
 const fs = require('node:fs');
 const path = require('node:path');
-
 const { dependencies } = require('../../package.json');
 const { PROJECT_DIRECTORY, runPackageScript } = require('./runCommand');
 

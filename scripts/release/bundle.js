@@ -1,6 +1,5 @@
 const fs = require('node:fs');
 const path = require('node:path');
-
 const { runCommand, runPackageScript } = require('./runCommand');
 
 const HERMESC_PATHS = {

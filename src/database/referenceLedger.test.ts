@@ -3,6 +3,7 @@ import {
   getBalancesByName,
   insertTestCustomer,
 } from '../../test/createTestDatabase';
+import reference from '../../test/fixtures/reference-ledger.json';
 import { getYearOfDate } from '../domain/dates';
 import type { TransactionType, YearClosing } from '../domain/types';
 import { getChartSeries } from './charts';
@@ -11,7 +12,6 @@ import { getStatement } from './statements';
 import { getStatusReport } from './statusReport';
 import { insertTransaction } from './transactions';
 import { closeFiscalYear } from './yearEnd';
-import reference from '../../test/fixtures/reference-ledger.json';
 
 const METRIC_FIELDS = [
   ['balance', 'netMinor'],

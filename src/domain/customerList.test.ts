@@ -3,9 +3,9 @@ import {
   filterCustomers,
   sortCustomers,
 } from './customerList';
-import { buildCustomerSearchText } from './textNormalization';
 import type { OwedDirection } from './owedAmount';
 import type { CustomerSort, Language } from './preferences';
+import { buildCustomerSearchText } from './textNormalization';
 import type { CustomerSummary } from './types';
 
 function createCustomer(

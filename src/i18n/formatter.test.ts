@@ -1,5 +1,5 @@
-import { createFormatter } from './formatter';
 import type { Language } from '../domain/preferences';
+import { createFormatter } from './formatter';
 
 function createTestFormatter(locale: string, currencyCode = 'EUR') {
   const [language, regionCode] = locale.split('-') as [Language, string];

@@ -1,7 +1,7 @@
+import type { Language } from '../domain/preferences';
 import { createI18n } from './createI18n';
 import { createDateFormatter } from './dateFormatter';
 import { describeRelativeDate } from './relativeDate';
-import type { Language } from '../domain/preferences';
 
 function describeDate(language: Language, date: string) {
   return describeRelativeDate(

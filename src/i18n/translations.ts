@@ -1,6 +1,5 @@
 import type { ResourceKey } from 'i18next';
 import type { Language } from '../domain/preferences';
-
 import ar from './locales/ar.json';
 import de from './locales/de.json';
 import en from './locales/en.json';

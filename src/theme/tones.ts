@@ -1,5 +1,5 @@
-import type { ColorName } from './colors';
 import { getBalanceDirection, type BalanceDirection } from '../domain/effects';
+import type { ColorName } from './colors';
 
 /** Text and background colours that meet WCAG AA as a pair. */
 export const TONES = {

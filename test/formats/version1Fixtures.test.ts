@@ -1,7 +1,6 @@
 import { Buffer } from 'buffer';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-
 import { getCompany } from '../../src/database/company';
 import {
   listDeletedCustomers,

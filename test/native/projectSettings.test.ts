@@ -1,5 +1,4 @@
 import { readdirSync } from 'node:fs';
-
 import { version } from '../../package.json';
 import { LANGUAGES } from '../../src/domain/preferences';
 import { getColors } from '../../src/theme/colors';

@@ -1,7 +1,6 @@
 import { render } from '@testing-library/react-native';
 import type { ComponentType, ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
-
 import type { Language } from '../../src/domain/preferences';
 import { createI18n } from '../../src/i18n/createI18n';
 import type { DatePickerProps } from '../../src/services/types';

@@ -1,5 +1,5 @@
 import { Buffer } from 'buffer';
-
+import { createPickedDocument } from '../../dev/services/memoryFileSystem';
 import type { Database } from '../../src/database/database';
 import { createBackup } from '../../src/files/backup/createBackup';
 import {
@@ -8,7 +8,6 @@ import {
   type VerifiedBackup,
   verifyBackup,
 } from '../../src/files/backup/restoreBackup';
-import { createPickedDocument } from '../../dev/services/memoryFileSystem';
 import type { Cryptography, Services } from '../../src/services/types';
 import {
   createFakeServices,

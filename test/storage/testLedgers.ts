@@ -1,7 +1,6 @@
 import { Buffer } from 'buffer';
-
-import { insertCustomer, listCustomers } from '../../src/database/customers';
 import { getCompany } from '../../src/database/company';
+import { insertCustomer, listCustomers } from '../../src/database/customers';
 import type { Database } from '../../src/database/database';
 import { insertTransaction } from '../../src/database/transactions';
 import { createLedger } from '../../src/files/storage/createLedger';

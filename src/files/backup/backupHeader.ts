@@ -1,5 +1,4 @@
 import { Buffer } from 'buffer';
-
 import type { Cryptography } from '../../services/types';
 import { BackupError } from './backupError';
 

@@ -1,5 +1,4 @@
 import { Buffer } from 'buffer';
-
 import {
   createFakeServices,
   type FakeServices,

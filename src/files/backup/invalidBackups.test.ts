@@ -1,7 +1,6 @@
 import { Buffer } from 'buffer';
 import fc from 'fast-check';
 import { createHash } from 'node:crypto';
-
 import type { FakeServices } from '../../../test/fakes/createFakeServices';
 import {
   createBackupDevice,

@@ -1,5 +1,4 @@
 import { Buffer } from 'buffer';
-
 import { normalizePassword } from '../../domain/backupPassword';
 import type { AesGcmParameters, Cryptography } from '../../services/types';
 import { BackupError } from './backupError';

@@ -1,5 +1,4 @@
 import { Buffer } from 'buffer';
-
 import { getBackupMarker, recordBackup } from '../../database/backupStatus';
 import type { Database } from '../../database/database';
 import type { LedgerSummary } from '../../domain/types';

@@ -1,6 +1,7 @@
 import { utils, type CellObject, type ColInfo } from '@e965/xlsx';
 import { isRightToLeftLanguage } from '../../domain/preferences';
 import type { Formatter } from '../../i18n/formatter';
+import { writeWorkbook } from '../writeWorkbook';
 import type { DocumentContext } from './documentContext';
 import {
   describeClosingBalance,
@@ -8,7 +9,6 @@ import {
   listStatementLines,
   type CustomerStatement,
 } from './statementContent';
-import { writeWorkbook } from '../writeWorkbook';
 
 type Cell = CellObject | undefined;
 

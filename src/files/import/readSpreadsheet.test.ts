@@ -1,3 +1,4 @@
+import { createPickedDocument } from '../../../dev/services/memoryFileSystem';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import {
   createCsvFile,
@@ -5,7 +6,6 @@ import {
   previewFile,
 } from '../../../test/importFiles';
 import { readDocumentBytes } from './readSpreadsheet';
-import { createPickedDocument } from '../../../dev/services/memoryFileSystem';
 
 const OVERSIZED_BYTE_COUNT = 5 * 1024 * 1024 + 1;
 

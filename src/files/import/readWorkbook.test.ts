@@ -7,8 +7,8 @@ import {
   type TestFile,
 } from '../../../test/importFiles';
 import { createI18n } from '../../i18n/createI18n';
-import { buildTemplate } from './templateWorkbook';
 import { parseSpreadsheet } from './readSpreadsheet';
+import { buildTemplate } from './templateWorkbook';
 
 const HEADER = ['Name', 'Balance'];
 const ROWS = [HEADER, ['Orsa', 415.2]];

@@ -1,7 +1,7 @@
 import { utils, type CellObject } from '@e965/xlsx';
 import type { TFunction } from 'i18next';
-import { FIELD_LABEL_KEYS, TEXT_FIELDS } from './importFields';
 import { writeWorkbook } from '../writeWorkbook';
+import { FIELD_LABEL_KEYS, TEXT_FIELDS } from './importFields';
 
 const TEMPLATE_FIELDS = [...TEXT_FIELDS, 'balance'] as const;
 const COLUMN_WIDTHS = [32, 20, 28, 20, 32, 16];

@@ -1,5 +1,4 @@
 import { Buffer } from 'buffer';
-
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { collectOutcomes, FAULTS } from '../../../test/storage/faultInjection';
 import {

@@ -1,5 +1,4 @@
 import { Buffer } from 'buffer';
-
 import { createCompany } from '../../database/company';
 import type { Database } from '../../database/database';
 import { AppError } from '../../domain/appError';

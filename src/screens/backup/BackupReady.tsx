@@ -1,13 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
-
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
-
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-
 import { ConfirmationSheet } from '../../components/Confirmation';
 import { FailureNotice } from '../../components/FailureNotice';
 import { ScreenHeader } from '../../components/ScreenHeader';

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Buffer } from 'buffer';
 import { insertTestCustomer } from '../../../test/createTestDatabase';
+import type { FakeServices } from '../../../test/fakes/createFakeServices';
 import { renderApp, restartApp } from '../../../test/renderApp';
 import { renderLedger } from '../../../test/renderLedger';
 import {
@@ -15,7 +16,6 @@ import {
   pressButton,
   selectTab,
 } from '../../../test/userActions';
-import type { FakeServices } from '../../../test/fakes/createFakeServices';
 
 let backupBytes: Uint8Array;
 

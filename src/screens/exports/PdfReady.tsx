@@ -8,13 +8,13 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Screen } from '../../components/Screen';
+import { ScreenFooter } from '../../components/ScreenFooter';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { StateView } from '../../components/StateView';
 import { useServices } from '../../hooks/useServices';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
-import { ScreenFooter } from '../../components/ScreenFooter';
 
 /** Postpones leaving the screen until `isLoading` is false. */
 function useDeferredRemoval(isLoading: boolean): void {

@@ -16,9 +16,9 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useServices';
 import { ProgressScreen } from '../shared/ProgressScreen';
+import { waitForPaint } from '../shared/waitForPaint';
 import { describeImportFailure } from './describeImportFailure';
 import { TemplateCard } from './TemplateCard';
-import { waitForPaint } from '../shared/waitForPaint';
 
 export function FileStep({
   onRead,

@@ -22,6 +22,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useLazyListCustomerNamesQuery } from '../../store/api/customerImport';
 import { DiscardSheet } from '../shared/DiscardSheet';
+import { waitForPaint } from '../shared/waitForPaint';
 import { BalanceFields } from './BalanceFields';
 import { ColumnRows } from './ColumnRows';
 import { describeImportFailure } from './describeImportFailure';
@@ -31,7 +32,6 @@ import {
   SheetField,
   type MappingFieldProps,
 } from './SourceFields';
-import { waitForPaint } from '../shared/waitForPaint';
 
 interface MappingStepProps extends MappingFieldProps {
   spreadsheet: Spreadsheet;

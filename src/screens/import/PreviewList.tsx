@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CardSegment } from '../../components/Card';
 import { ListScreen } from '../../components/ListScreen';
+import { ScreenFooter } from '../../components/ScreenFooter';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { StateView } from '../../components/StateView';
 import type {
@@ -17,7 +18,6 @@ import { SPACING } from '../../theme/metrics';
 import { TotalsCard } from '../customers/list/TotalsCard';
 import { ImportedRowContent, SkippedRowContent } from './PreviewRows';
 import { PreviewWarnings } from './PreviewWarnings';
-import { ScreenFooter } from '../../components/ScreenFooter';
 
 const LIST_LABEL_KEYS = {
   customers: 'customerImport.customersTab',

@@ -11,9 +11,9 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useImportCustomersMutation } from '../../store/api/customerImport';
 import { DateField } from '../shared/DateField';
 import { ProgressScreen } from '../shared/ProgressScreen';
+import { waitForPaint } from '../shared/waitForPaint';
 import { ImportResult } from './ImportResult';
 import { PreviewList } from './PreviewList';
-import { waitForPaint } from '../shared/waitForPaint';
 
 interface PreviewStepProps {
   preview: ImportPreview;

@@ -17,8 +17,8 @@ import {
 import { useServices } from '../../hooks/useServices';
 import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
-import { waitForPaint } from '../shared/waitForPaint';
 import { DeliveryButtons } from '../shared/DeliveryButtons';
+import { waitForPaint } from '../shared/waitForPaint';
 
 export function TemplateCard(): ReactNode {
   const { t } = useTranslation();

@@ -5,9 +5,9 @@ import { AppText } from '../../components/AppText';
 import type { AgingBucket } from '../../domain/types';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
+import { useTableFontSizes } from '../../hooks/useTableFontSizes';
 import { SPACING } from '../../theme/metrics';
 import { estimateAmountWidth } from '../../theme/textWidth';
-import { useTableFontSizes } from '../../hooks/useTableFontSizes';
 
 const AVERAGE_LETTER_WIDTH_EM = 0.62;
 const RANGE_COLUMN_WIDTH_EM = 5.5;

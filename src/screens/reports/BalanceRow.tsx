@@ -10,10 +10,10 @@ import { Touchable } from '../../components/Touchable';
 import { getBalanceDirection } from '../../domain/effects';
 import type { CustomerSummary } from '../../domain/types';
 import { useLocalization } from '../../hooks/useLocalization';
+import { useTableFontSizes } from '../../hooks/useTableFontSizes';
 import { isolateText } from '../../i18n/bidirectionalText';
 import { SPACING } from '../../theme/metrics';
 import { getBalanceColorName } from '../../theme/tones';
-import { useTableFontSizes } from '../../hooks/useTableFontSizes';
 
 export function BalanceColumnHeader(): ReactNode {
   const { t } = useTranslation();

@@ -1,5 +1,4 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { insertCustomer } from '../../database/customers';
 import { renderCustomerDetail, renderLedger } from '../../../test/renderLedger';
 import {
   addTransaction,
@@ -11,6 +10,7 @@ import {
   pressButton,
   selectOption,
 } from '../../../test/userActions';
+import { insertCustomer } from '../../database/customers';
 
 describe('a new transaction', () => {
   test.each([

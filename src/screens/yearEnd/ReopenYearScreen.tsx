@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Notice } from '../../components/Notice';
 import { showToast } from '../../components/ToastHost';
-
 import type { ScreenProps } from '../../navigation/routes';
 import { useReopenFiscalYearMutation } from '../../store/api/yearEnd';
 import { useYearEndExit } from './useYearEndExit';

@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { closeFiscalYear } from '../../database/yearEnd';
 import {
   insertTestCustomer,
   insertTestTransaction,
@@ -13,6 +12,7 @@ import {
   pressButton,
   selectOption,
 } from '../../../test/userActions';
+import { closeFiscalYear } from '../../database/yearEnd';
 
 async function renderYearEnd(openYear = 2026) {
   const app = await renderLedger({

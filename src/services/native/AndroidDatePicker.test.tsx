@@ -2,7 +2,6 @@ import {
   DateTimePickerAndroid,
   type AndroidNativeProps,
 } from '@react-native-community/datetimepicker';
-
 import { renderDatePicker } from '../../../test/native/renderDatePicker';
 import { setTimeZone } from '../../../test/setTimeZone';
 import { AndroidDatePicker } from './AndroidDatePicker';

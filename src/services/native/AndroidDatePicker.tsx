@@ -1,7 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { formatLocalDate } from '../../domain/dates';
 import type { DatePickerProps } from '../types';
 import { parseDatePickerRange } from './datePickerRange';

@@ -1,5 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-
 import { renderDatePicker } from '../../../test/native/renderDatePicker';
 import { setTimeZone } from '../../../test/setTimeZone';
 import { IosDatePicker } from './IosDatePicker';

@@ -2,7 +2,6 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { formatLocalDate } from '../../domain/dates';

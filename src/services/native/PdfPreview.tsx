@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import type PdfComponent from 'react-native-pdf';
-
 import { SPACING } from '../../theme/metrics';
 import type { PdfPreviewProps } from '../types';
 import { convertPathToUri, encodePath } from './paths';

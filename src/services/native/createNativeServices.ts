@@ -1,5 +1,4 @@
 import { Platform } from 'react-native';
-
 import type { Services } from '../types';
 import { AndroidDatePicker } from './AndroidDatePicker';
 import { cryptography } from './cryptography';

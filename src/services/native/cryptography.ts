@@ -7,7 +7,6 @@ import {
   randomBytes,
   randomUUID,
 } from 'react-native-quick-crypto';
-
 import type { Cryptography } from '../types';
 
 const CIPHER_NAME = 'aes-256-gcm';

@@ -1,5 +1,4 @@
 import { isSQLCipher, open } from '@op-engineering/op-sqlite';
-
 import { databaseDriver } from './databaseDriver';
 
 jest.mock('@op-engineering/op-sqlite', () => ({

@@ -1,6 +1,5 @@
 import { isSQLCipher, open, type DB } from '@op-engineering/op-sqlite';
 import { Buffer } from 'buffer';
-
 import type { DatabaseConnection, DatabaseDriver, SqlValue } from '../types';
 import { getFileName, getParentDirectory } from './paths';
 

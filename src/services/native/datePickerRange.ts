@@ -1,5 +1,4 @@
 import { clamp } from 'date-fns/clamp';
-
 import { parseLocalDate } from '../../domain/dates';
 import type { DatePickerProps } from '../types';
 

@@ -1,5 +1,4 @@
 import { getCountry, getCurrencies, getLocales } from 'react-native-localize';
-
 import type { DeviceLocale } from '../types';
 
 export function readDeviceLocale(): DeviceLocale {

@@ -4,7 +4,6 @@ import {
   saveDocuments,
 } from '@react-native-documents/picker';
 import { readFileSync } from 'node:fs';
-
 import {
   CachesDirectoryPath,
   createTestFile,

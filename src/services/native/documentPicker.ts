@@ -5,7 +5,6 @@ import {
   pick,
   saveDocuments,
 } from '@react-native-documents/picker';
-
 import type { DocumentPicker } from '../types';
 import { fileSystem } from './fileSystem';
 import {

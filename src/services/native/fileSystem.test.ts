@@ -1,5 +1,4 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
-
 import {
   CachesDirectoryPath,
   createTestFile,

@@ -14,7 +14,6 @@ import {
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import { Buffer } from 'buffer';
-
 import type { FileSystem } from '../types';
 
 const DATA_DIRECTORY = `${DocumentDirectoryPath}/data`;

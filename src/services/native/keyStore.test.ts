@@ -3,7 +3,6 @@ import {
   resetGenericPassword,
   setGenericPassword,
 } from 'react-native-keychain';
-
 import { keyStore } from './keyStore';
 
 jest.mock('react-native-keychain', () => ({

@@ -5,7 +5,6 @@ import {
   setGenericPassword,
   STORAGE_TYPE,
 } from 'react-native-keychain';
-
 import type { KeyStore } from '../types';
 
 // Android rejects an empty username. Entries are identified by `service` alone.

@@ -1,6 +1,5 @@
 import { reloadAppAsync } from 'expo';
 import { I18nManager } from 'react-native';
-
 import { layoutDirection } from './layoutDirection';
 
 jest.mock('expo', () => ({ reloadAppAsync: jest.fn() }));

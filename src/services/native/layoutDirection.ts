@@ -1,6 +1,5 @@
 import { reloadAppAsync } from 'expo';
 import { I18nManager } from 'react-native';
-
 import type { LayoutDirection } from '../types';
 
 export const layoutDirection: LayoutDirection = {

@@ -1,7 +1,6 @@
 import { printToFileAsync } from 'expo-print';
 import { readdirSync, readFileSync } from 'node:fs';
 import { Platform } from 'react-native';
-
 import {
   ANDROID_ASSET_DIRECTORY,
   CachesDirectoryPath,

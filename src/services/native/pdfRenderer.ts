@@ -5,7 +5,6 @@ import {
 } from '@dr.pogodin/react-native-fs';
 import { printToFileAsync, type FilePrintOptions } from 'expo-print';
 import { Platform } from 'react-native';
-
 import type { PdfRenderer } from '../types';
 import { fileSystem } from './fileSystem';
 import { convertUriToPath } from './paths';

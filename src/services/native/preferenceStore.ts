@@ -1,5 +1,4 @@
 import { createMMKV } from 'react-native-mmkv';
-
 import type { PreferenceStore } from '../types';
 
 export function createPreferenceStore(): PreferenceStore {

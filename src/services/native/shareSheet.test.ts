@@ -1,7 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { Platform } from 'react-native';
 import Share from 'react-native-share';
-
 import {
   CachesDirectoryPath,
   createTestFile,

@@ -1,7 +1,6 @@
 import { copyFile, mkdir } from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
 import Share, { type ShareOptions } from 'react-native-share';
-
 import type { ShareResult, ShareSheet } from '../types';
 import { fileSystem } from './fileSystem';
 import { convertPathToUri, getFileName } from './paths';

@@ -15,11 +15,11 @@ import {
   SummaryCardFooter,
 } from '../../../components/SummaryCard';
 import { Touchable } from '../../../components/Touchable';
+import type { ExportFormat } from '../../../domain/fileNames';
 import type { Customer, StatementQuery } from '../../../domain/types';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useGetUnpaidSinceDateQuery } from '../../../store/api/customers';
 import { FONT_SIZE, SPACING } from '../../../theme/metrics';
-import type { ExportFormat } from '../../../domain/fileNames';
 
 interface BalanceCardProps {
   customer: Customer;

@@ -1,7 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { insertCustomer } from '../../../database/customers';
-import { closeFiscalYear } from '../../../database/yearEnd';
 import { insertTestCustomer } from '../../../../test/createTestDatabase';
 import {
   renderCustomerDetail,
@@ -16,6 +14,8 @@ import {
   pressButton,
   selectTab,
 } from '../../../../test/userActions';
+import { insertCustomer } from '../../../database/customers';
+import { closeFiscalYear } from '../../../database/yearEnd';
 
 async function filterFrom(date: string) {
   await pressButton('All dates');

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/Screen';
+import { ScreenFooter } from '../../../components/ScreenFooter';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { convertToFailure } from '../../../domain/failure';
 import { getSettlingPaymentType } from '../../../domain/owedAmount';
@@ -20,7 +21,6 @@ import { BalanceCard } from './BalanceCard';
 import { DeleteCustomerSheet } from './DeleteCustomerSheet';
 import { StatementFilters, type StatementFilter } from './StatementFilters';
 import { StatementTable } from './StatementTable';
-import { ScreenFooter } from '../../../components/ScreenFooter';
 
 export function CustomerDetailScreen(
   props: ScreenProps<'CustomerDetail'>,

@@ -1,8 +1,8 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Plus from 'lucide-react-native/icons/plus';
 import { Button } from '../../../components/Button';
 import { LoadFailure } from '../../../components/LoadFailure';
 import { Skeleton, SkeletonRows } from '../../../components/Skeleton';

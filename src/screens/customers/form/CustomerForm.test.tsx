@@ -1,6 +1,4 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { deleteCustomer } from '../../../database/customerDeletion';
-import { closeFiscalYear } from '../../../database/yearEnd';
 import { insertTestCustomer } from '../../../../test/createTestDatabase';
 import { renderLedger } from '../../../../test/renderLedger';
 import {
@@ -13,6 +11,8 @@ import {
   pressButton,
   selectOption,
 } from '../../../../test/userActions';
+import { deleteCustomer } from '../../../database/customerDeletion';
+import { closeFiscalYear } from '../../../database/yearEnd';
 
 async function startNewCustomer(name = 'Harbor Café') {
   const app = await renderLedger();
