@@ -30,6 +30,7 @@ export function OptionRow({
   return (
     <Touchable
       role="radio"
+      aria-label={[label, description].filter(Boolean).join(', ')}
       aria-checked={isSelected}
       onPress={() => onPress()}
       style={[
