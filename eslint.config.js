@@ -59,10 +59,7 @@ module.exports = [
       'react/react-in-jsx-scope': 'off',
     },
   },
-  {
-    files: ['src/screens/customers/list/*.test.tsx'],
-    rules: { 'import/order': 'off' },
-  },
+
   {
     files: ['*.js', 'scripts/**', 'dev/**', ...TEST_FILES],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
