@@ -83,6 +83,33 @@ function readAmounts(rows: SheetRow[], columnIndex: number): number[] {
   });
 }
 
+/**
+ * Without a balance column, an opening balance is the whole balance, unless the
+ * debit and credit columns hold movements that come on top of it.
+ */
+function resolveOpeningBalance(
+  rows: SheetRow[],
+  columns: FieldColumns,
+): FieldColumns {
+  const { openingBalance, ...otherColumns } = columns;
+  if (openingBalance === undefined || columns.balance !== undefined) {
+    return columns;
+  }
+  const [debits = [], credits = []] = [columns.debit, columns.credit].map(
+    columnIndex =>
+      columnIndex === undefined ? [] : readAmounts(rows, columnIndex),
+  );
+  const repeatsOpeningBalance = readAmounts(rows, openingBalance).every(
+    (openingMinor, index) =>
+      Math.abs(openingMinor) ===
+      Math.abs((debits[index] ?? 0) - (credits[index] ?? 0)),
+  );
+  const hasMovements =
+    !repeatsOpeningBalance &&
+    [...debits, ...credits].some(minor => minor !== 0);
+  return hasMovements ? columns : { ...otherColumns, balance: openingBalance };
+}
+
 /** A balance column takes precedence, unless it is unsigned and the credits supply its sign. */
 function detectAmountLayout(
   rows: SheetRow[],
@@ -135,12 +162,16 @@ export function detectColumnMapping(
   sheet: Sheet,
   headerIndex = detectHeaderRow(sheet.rows).headerIndex,
 ): ColumnMapping {
-  const columns = matchColumns(listColumns(sheet, headerIndex));
+  const rows = getDataRows(sheet, headerIndex);
+  const columns = resolveOpeningBalance(
+    rows,
+    matchColumns(listColumns(sheet, headerIndex)),
+  );
   return addMissingSeparators({
     sheet,
     headerIndex,
     columns,
-    amountLayout: detectAmountLayout(getDataRows(sheet, headerIndex), columns),
+    amountLayout: detectAmountLayout(rows, columns),
     isSignInverted: false,
     separators: {},
   });

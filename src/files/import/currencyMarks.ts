@@ -17,3 +17,11 @@ export function isCurrencyMark(text: string): boolean {
     ABBREVIATIONS.has(mark)
   );
 }
+
+/** Finds "USD" in "Balance (USD)". Only capitals and symbols count: "all" and "da" are words too. */
+export function findCurrencyMarks(header: string): string[] {
+  return header
+    .split(/[\s()[\],/]+/)
+    .slice(1)
+    .filter(word => word === word.toUpperCase() && isCurrencyMark(word));
+}

@@ -1,5 +1,6 @@
 import { convertToAsciiDigits } from '../../domain/digits';
 import {
+  MAX_AMOUNT_MINOR,
   MAX_CUSTOMER_NAME_LENGTH,
   MAX_EMAIL_LENGTH,
   MAX_NOTE_LENGTH,
@@ -101,13 +102,16 @@ export function readBalance(
       return { cause: { code: result.errorCode, field, text: cell?.text } };
     }
     // A credit of −140 is a credit in some programs and its reversal in others.
-    if (field !== 'balance' && result.amountMinor < 0) {
+    if ((field === 'debit' || field === 'credit') && result.amountMinor < 0) {
       return {
         cause: { code: 'negativeDebitOrCredit', field, text: cell?.text },
       };
     }
     const isSubtracted = (field === 'credit') !== isSignInverted;
     balanceMinor += isSubtracted ? -result.amountMinor : result.amountMinor;
+    if (Math.abs(balanceMinor) > MAX_AMOUNT_MINOR) {
+      return { cause: { code: 'amountTooLarge', field, text: cell?.text } };
+    }
     currencyMark ??= result.currencyMark;
   }
   return { balanceMinor, currencyMark };

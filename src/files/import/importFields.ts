@@ -9,7 +9,7 @@ export const TEXT_FIELDS = [
 /** The amount fields of each way in which a file can hold a balance. */
 export const AMOUNT_FIELDS = {
   balance: ['balance'],
-  debitCredit: ['debit', 'credit'],
+  debitCredit: ['debit', 'credit', 'openingBalance'],
 } as const;
 
 export type TextField = (typeof TEXT_FIELDS)[number];
@@ -32,4 +32,5 @@ export const FIELD_LABEL_KEYS = {
   balance: 'ledger.balance',
   debit: 'ledger.debit',
   credit: 'ledger.credit',
+  openingBalance: 'ledger.transactionType.openingBalance',
 } as const satisfies Record<ImportField, string>;

@@ -88,3 +88,54 @@ test('totals only the rows that are imported', () => {
     netMinor: 600,
   });
 });
+
+test('debits and credits are added to an opening balance', () => {
+  const file = createCsvFile(
+    'Name,Opening balance,Debit,Credit',
+    'Orsa,500.00,100.00,20.00',
+    'Luna,-300.00,0.00,50.00',
+  );
+
+  expect(previewBalances(file)).toEqual([
+    ['Orsa', 58000],
+    ['Luna', -35000],
+  ]);
+});
+
+test('debits and credits that only split an opening balance are not added to it', () => {
+  const file = createCsvFile(
+    'Name,Opening balance,Debit,Credit',
+    'Orsa,500.00,500.00,',
+    'Luna,300.00,,300.00',
+  );
+
+  expect(previewBalances(file)).toEqual([
+    ['Orsa', 50000],
+    ['Luna', -30000],
+  ]);
+});
+
+test('a credit that pays an opening balance in full leaves zero', () => {
+  const file = createCsvFile(
+    'Name,Opening balance,Debit,Credit',
+    'Orsa,500.00,,',
+    'Luna,300.00,,300.00',
+  );
+
+  expect(previewBalances(file)).toEqual([
+    ['Orsa', 50000],
+    ['Luna', 0],
+  ]);
+});
+
+test('an opening balance alone is the balance', () => {
+  expect(
+    previewBalances(createCsvFile('Name,Opening balance', 'Orsa,-5.00')),
+  ).toEqual([['Orsa', -500]]);
+});
+
+test('a currency in an amount header is reported', () => {
+  expect(
+    previewFile(createCsvFile('Name,Balance (USD)', 'Orsa,5.00')).currencyMarks,
+  ).toEqual(['USD']);
+});

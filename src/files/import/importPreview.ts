@@ -8,9 +8,10 @@ import {
   listAmountColumns,
   type ColumnMapping,
 } from './columnMapping';
+import { findCurrencyMarks } from './currencyMarks';
 import { readBalance, readTextFields, type SkipCause } from './customerRow';
 import { assertRowCount } from './importLimits';
-import { getCell, getDataRows, type SheetRow } from './sheet';
+import { getCell, getDataRows, getHeaderRow, type SheetRow } from './sheet';
 import { createStructureCheck } from './tableStructure';
 
 export interface CustomerRow extends ImportedCustomer {
@@ -28,7 +29,7 @@ export interface ImportPreview {
   skippedRows: SkippedRow[];
   totals: Totals;
   hasAmountColumn: boolean;
-  /** The distinct currency symbols and codes in the amounts of `customers`. */
+  /** The distinct currency symbols and codes in the amount headers and the amounts of `customers`. */
   currencyMarks: string[];
   /** The last customer, when its balance equals the sum of all the others. */
   possibleTotalsRow: CustomerRow | null;
@@ -60,7 +61,12 @@ export function buildImportPreview(
   const findStructureSkipCause = createStructureCheck(mapping);
   const customers: CustomerRow[] = [];
   const skippedRows: SkippedRow[] = [];
-  const currencyMarks = new Set<string>();
+  const headerRow = getHeaderRow(mapping.sheet, mapping.headerIndex);
+  const currencyMarks = new Set(
+    amountColumns.flatMap(({ columnIndex }) =>
+      findCurrencyMarks(getCell(headerRow, columnIndex)?.text ?? ''),
+    ),
+  );
   const causesByName = new Map<string, SkipCause>([['', { code: 'noName' }]]);
   for (const { normalizedName, isDeleted } of storedNames) {
     causesByName.set(normalizedName, {

@@ -52,9 +52,6 @@ function createVocabulary(): Vocabulary {
       [
         t(FIELD_LABEL_KEYS[field]),
         ...splitWordList(t(`customerImport.otherHeaders.${field}`)),
-        ...(field === 'balance'
-          ? [t('ledger.transactionType.openingBalance')]
-          : []),
       ].forEach((header, rank) => {
         const key = getHeaderKey(header);
         if (key !== '' && rank < (headers.get(key)?.rank ?? Infinity)) {

@@ -31,6 +31,7 @@ const FIELD_ICONS: Record<ImportField, LucideIcon> = {
   balance: Scale,
   debit: ArrowDownLeft,
   credit: ArrowUpRight,
+  openingBalance: Scale,
 };
 
 interface ColumnRowsProps extends MappingFieldProps {

@@ -22,6 +22,10 @@ import {
   selectTab,
 } from '../../../test/userActions';
 
+afterEach(() => {
+  jest.restoreAllMocks();
+});
+
 async function openPreview(file: TestFile) {
   const app = await openMapping(file);
   await showImportPreview();
@@ -162,4 +166,21 @@ describe('a failed write', () => {
 
     expect(getCustomerNames()).toEqual(['Harbor Café', 'Orsa Deli']);
   });
+});
+
+test('Import is disabled for the duration of a double tap on Show preview', async () => {
+  await openMapping(createCsvFile('Name,Balance', 'Orsa Deli,5.00'));
+  // Timers longer than a double tap do not elapse, however slow the machine is.
+  const setRealTimeout = setTimeout;
+  jest
+    .spyOn(globalThis, 'setTimeout')
+    .mockImplementation((callback, delay) =>
+      setRealTimeout(callback, delay > 300 ? 60_000 : delay),
+    );
+
+  await showImportPreview();
+
+  expect(
+    screen.getByRole('button', { name: 'Import 1 customer' }),
+  ).toBeDisabled();
 });

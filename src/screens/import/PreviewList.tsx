@@ -15,7 +15,7 @@ import type {
 } from '../../files/import/importPreview';
 import { useFormatter } from '../../hooks/useFormatter';
 import { SPACING } from '../../theme/metrics';
-import { TotalsCard } from '../customers/list/TotalsCard';
+import { TotalsCard } from '../shared/TotalsCard';
 import { ImportedRowContent, SkippedRowContent } from './PreviewRows';
 import { PreviewWarnings } from './PreviewWarnings';
 

@@ -1,5 +1,5 @@
 import Users from 'lucide-react-native/icons/users';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
@@ -14,6 +14,9 @@ import { ProgressScreen } from '../shared/ProgressScreen';
 import { waitForPaint } from '../shared/waitForPaint';
 import { ImportResult } from './ImportResult';
 import { PreviewList } from './PreviewList';
+
+// Import appears where "Show preview" was, so a double tap there must not reach it.
+const DOUBLE_TAP_GUARD_MS = 500;
 
 interface PreviewStepProps {
   preview: ImportPreview;
@@ -35,12 +38,18 @@ export function PreviewStep({
   const { openYear } = useCompany();
   const [importCustomers] = useImportCustomersMutation();
   const [isImported, setIsImported] = useState(false);
+  const [canImport, setCanImport] = useState(false);
   const { customers, totals } = preview;
   const importAction = useAsyncAction(async () => {
     await waitForPaint();
     await importCustomers({ customers, openingBalanceDate }).unwrap();
     setIsImported(true);
   });
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setCanImport(true), DOUBLE_TAP_GUARD_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
 
   if (isImported) {
     return <ImportResult preview={preview} />;
@@ -73,6 +82,7 @@ export function PreviewStep({
                 count: customers.length,
                 formattedCount: formatNumber(customers.length),
               })}
+              isDisabled={!canImport}
               onPress={importAction.run}
             />
           </>

@@ -26,8 +26,8 @@ export function TemplateCard(): ReactNode {
   const { fileSystem } = useServices();
   const [selectedMethod, setSelectedMethod] = useState<DeliveryMethod>('save');
   const file = getTemplateFile(fileSystem);
-  const deliveryAction = useFileDelivery(file, method => {
-    if (method === 'save') {
+  const deliveryAction = useFileDelivery(file, result => {
+    if (result === 'saved') {
       showToast(t('customerImport.templateSaved'));
     }
   });
