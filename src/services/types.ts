@@ -85,8 +85,11 @@ export interface DocumentPicker {
   saveFile(file: OutputFile): Promise<'saved' | 'cancelled'>;
 }
 
-/** 'shared' means that a target was chosen, not that the content was delivered. */
-export type ShareResult = 'shared' | 'cancelled';
+/**
+ * 'shared' means that a target was chosen, not that the content was delivered.
+ * 'unknown' is either of the other two: the platform did not report which.
+ */
+export type ShareResult = 'shared' | 'cancelled' | 'unknown';
 
 export interface ShareSheet {
   shareFile(file: OutputFile): Promise<ShareResult>;

@@ -81,6 +81,20 @@ test('a cancelled share does not count as a backup', async () => {
   ).toBeVisible();
 });
 
+test('a share without a reported result counts once the user confirms it', async () => {
+  const { shareSheet } = await openExport();
+  await submitPasswords();
+  jest.spyOn(shareSheet, 'shareFile').mockResolvedValueOnce('unknown');
+  await pressButton('Share');
+
+  await pressButton('Yes, I sent it');
+  await pressButton('Done');
+
+  expect(
+    screen.getByRole('button', { name: 'Export backup, Today' }),
+  ).toBeVisible();
+});
+
 test('a full disk gives a message and keeps the password', async () => {
   const { fileSystem } = await openExport();
   jest

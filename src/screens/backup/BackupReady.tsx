@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import Share2 from 'lucide-react-native/icons/share-2';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,9 +12,10 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { StateView } from '../../components/StateView';
 import type { CreatedBackup } from '../../files/backup/createBackup';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import {
   useFileDelivery,
-  type DeliveryMethod,
+  type DeliveryResult,
 } from '../../hooks/useFileDelivery';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useRecordBackupMutation } from '../../store/api/backupStatus';
@@ -22,13 +24,17 @@ import { DeliveryButtons } from '../shared/DeliveryButtons';
 export function BackupReady({ backup }: { backup: CreatedBackup }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [deliveredBy, setDeliveredBy] = useState<DeliveryMethod | null>(null);
+  const [result, setResult] = useState<DeliveryResult | null>(null);
+  const isDelivered = result === 'saved' || result === 'shared';
   const [recordBackup] = useRecordBackupMutation();
-  const leaveGuard = useLeaveGuard(deliveredBy === null);
-  const deliveryAction = useFileDelivery(backup.file, async method => {
-    setDeliveredBy(method);
-    await recordBackup(backup.marker).unwrap();
+  const leaveGuard = useLeaveGuard(!isDelivered);
+  const resultAction = useAsyncAction(async (newResult: DeliveryResult) => {
+    setResult(newResult);
+    if (newResult !== 'unknown') {
+      await recordBackup(backup.marker).unwrap();
+    }
   });
+  const deliveryAction = useFileDelivery(backup.file, resultAction.run);
 
   return (
     <ScrollScreen
@@ -37,26 +43,28 @@ export function BackupReady({ backup }: { backup: CreatedBackup }): ReactNode {
         <>
           <FailureNotice
             failure={deliveryAction.failure}
-            fallbackCode={
-              deliveredBy ? 'backupNotRecorded' : 'fileNotDelivered'
-            }
+            fallbackCode="fileNotDelivered"
+          />
+          <FailureNotice
+            failure={resultAction.failure}
+            fallbackCode="backupNotRecorded"
           />
           <DeliveryButtons
-            primaryMethod={deliveredBy ? null : 'save'}
+            primaryMethod={isDelivered ? null : 'save'}
             onPress={deliveryAction.run}
           />
-          {deliveredBy && (
+          {isDelivered && (
             <Button label={t('common.done')} onPress={navigation.goBack} />
           )}
         </>
       }
     >
-      {deliveredBy ? (
+      {isDelivered ? (
         <StateView
           icon={Check}
           subject="document"
           title={t(
-            deliveredBy === 'save'
+            result === 'saved'
               ? 'backupExport.savedTitle'
               : 'backupExport.sharedTitle',
           )}
@@ -68,6 +76,17 @@ export function BackupReady({ backup }: { backup: CreatedBackup }): ReactNode {
           subject="document"
           title={t('backupExport.readyTitle')}
           message={t('backupExport.readyMessage')}
+        />
+      )}
+      {result === 'unknown' && (
+        <ConfirmationSheet
+          icon={Share2}
+          title={t('backupExport.sentTitle')}
+          message={t('backupExport.sentMessage')}
+          confirmLabel={t('backupExport.sentConfirm')}
+          cancelLabel={t('backupExport.sentCancel')}
+          onConfirm={() => resultAction.run('shared')}
+          onCancel={() => setResult(null)}
         />
       )}
       {leaveGuard.isRemovalBlocked && (

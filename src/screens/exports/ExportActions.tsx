@@ -29,8 +29,8 @@ export function ExportActions({
 }: ExportActionsProps): ReactNode {
   const { t } = useTranslation();
   // Sharing gets no confirmation: the share sheet does not report delivery.
-  const deliveryAction = useFileDelivery(file, method => {
-    if (method === 'save') {
+  const deliveryAction = useFileDelivery(file, result => {
+    if (result === 'saved') {
       showToast(t('documentExport.saved'));
     }
   });

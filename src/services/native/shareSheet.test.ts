@@ -66,13 +66,19 @@ test('shares text as a message', async () => {
 });
 
 test.each([
-  [true, 'shared'],
-  [false, 'cancelled'],
-])('maps success %p to "%s"', async (success, expectedResult) => {
-  jest.mocked(Share.open).mockResolvedValue({ success, message: '' });
+  ['ios', true, 'shared'],
+  ['ios', false, 'cancelled'],
+  ['android', true, 'shared'],
+  ['android', false, 'unknown'],
+] as const)(
+  'on %s, maps success %p to "%s"',
+  async (platform, success, expectedResult) => {
+    jest.replaceProperty(Platform, 'OS', platform);
+    jest.mocked(Share.open).mockResolvedValue({ success, message: '' });
 
-  expect(await shareSheet.shareFile(OUTPUT_FILE)).toBe(expectedResult);
-});
+    expect(await shareSheet.shareFile(OUTPUT_FILE)).toBe(expectedResult);
+  },
+);
 
 test('rejects when the share sheet fails', async () => {
   jest.mocked(Share.open).mockRejectedValue(new Error('activityError'));

@@ -7,7 +7,11 @@ import { convertPathToUri, getFileName } from './paths';
 
 async function openShareSheet(options: ShareOptions): Promise<ShareResult> {
   const { success } = await Share.open({ ...options, failOnCancel: false });
-  return success ? 'shared' : 'cancelled';
+  if (success) {
+    return 'shared';
+  }
+  // Android passes on the target's result code, and many targets report a cancellation after sending.
+  return Platform.OS === 'android' ? 'unknown' : 'cancelled';
 }
 
 // Android's file provider does not serve the documents directory. The copy
