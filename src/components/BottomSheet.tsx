@@ -135,7 +135,7 @@ export function BottomSheet({
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },
   panel: {
     flexShrink: 1,
     borderTopStartRadius: RADIUS.summaryCard,

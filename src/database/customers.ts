@@ -55,6 +55,26 @@ export function getCustomer(
   });
 }
 
+/** Leaves out the rows dated after `date`. */
+export function getBalanceAtDate(
+  database: Database,
+  { customerId, date }: { customerId: string; date: string },
+): Promise<number> {
+  return database.read(async context => {
+    const { customerKey, balanceMinor } = await selectCustomerAccount(
+      context,
+      customerId,
+    );
+    const { laterMinor } = await selectRow<{ laterMinor: number }>(
+      context,
+      `SELECT coalesce(sum(effect_minor), 0) AS laterMinor
+      FROM transactions WHERE customer_key = ? AND date > ?`,
+      [customerKey, date],
+    );
+    return balanceMinor - laterMinor;
+  });
+}
+
 export function insertCustomer(
   database: Database,
   { openingBalance, ...input }: NewCustomerInput,

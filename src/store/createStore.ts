@@ -31,7 +31,7 @@ export type AppThunk<Result = void> = ThunkAction<
   StoreDependencies,
   UnknownAction
 >;
-export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
 export function createStore(services: Services): AppStore {
   const dependencies: StoreDependencies = { services, database: null };

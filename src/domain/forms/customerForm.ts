@@ -55,6 +55,7 @@ export interface RejectedName {
 
 export function createCustomerSchema(
   context: LedgerFormContext,
+  storedEmail: string | null | undefined,
   rejectedName: RejectedName | null,
 ): ObjectSchema<CustomerFormValues> {
   const { translateError, decimalSeparator } = context;
@@ -64,12 +65,12 @@ export function createCustomerSchema(
       rejectedName?.message,
     ),
     phone: createTextSchema(translateError, MAX_PHONE_LENGTH),
-    email: createTextSchema(translateError, MAX_EMAIL_LENGTH).matches(
-      EMAIL_PATTERN,
-      {
-        message: translateError('emailInvalid'),
-        excludeEmptyString: true,
-      },
+    // An imported address is stored as written, and must not block other edits.
+    email: createTextSchema(translateError, MAX_EMAIL_LENGTH).test(
+      'format',
+      translateError('emailInvalid'),
+      email =>
+        email === '' || email === storedEmail || EMAIL_PATTERN.test(email),
     ),
     taxNumber: createTextSchema(translateError, MAX_TAX_NUMBER_LENGTH),
     note: createTextSchema(translateError, MAX_NOTE_LENGTH),

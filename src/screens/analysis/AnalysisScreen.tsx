@@ -20,7 +20,7 @@ import type { ChartMetric, ChartPeriod } from '../../domain/types';
 import { useToday } from '../../hooks/useToday';
 import { useGetAnalysisQuery } from '../../store/api/reports';
 import { SPACING } from '../../theme/metrics';
-import { PendingContent } from '../shared/PendingScreen';
+import { PendingContent } from '../shared/PendingContent';
 import { TopCustomersCard } from './TopCustomersCard';
 import { Trend } from './Trend';
 

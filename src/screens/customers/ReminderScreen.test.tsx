@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { insertTestCustomer } from '../../../test/createTestDatabase';
-import { renderLedger } from '../../../test/renderLedger';
+import { renderCustomerDetail, renderLedger } from '../../../test/renderLedger';
 import {
   fillField,
   openCustomer,
@@ -29,6 +29,25 @@ test('the reminder names both parties, the amount and the date', async () => {
       /^Hello Roth & Vey,[^]*Atlas Wholesale is €12,480\.00 as of June 14, 2027\./,
     ),
   ]);
+});
+
+test('the reminder leaves out an invoice dated after today', async () => {
+  await renderCustomerDetail([
+    ['2027-03-01', 100050],
+    ['2027-11-20', 30000],
+  ]);
+
+  await pressButton('Remind');
+
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue(
+    /is €1,000\.50 as of June 14, 2027/,
+  );
+});
+
+test('a customer whose only invoice is dated after today has no Remind button', async () => {
+  await renderCustomerDetail([['2027-11-20', 30000]]);
+
+  expect(screen.queryByRole('button', { name: 'Remind' })).toBeNull();
 });
 
 test('the edited message is the one that is shared', async () => {

@@ -8,7 +8,6 @@ import { FormTextField } from '../../components/FormTextField';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { createReminderSchema } from '../../domain/forms/reminderForm';
-import type { Customer } from '../../domain/types';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useCompany } from '../../hooks/useCompany';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -17,32 +16,57 @@ import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import type { ScreenProps } from '../../navigation/routes';
-import { useGetCustomerQuery } from '../../store/api/customers';
+import {
+  useGetBalanceAtDateQuery,
+  useGetCustomerQuery,
+} from '../../store/api/customers';
 import { DiscardSheet } from '../shared/DiscardSheet';
 import { PendingScreen } from '../shared/PendingScreen';
 
 export function ReminderScreen({ route }: ScreenProps<'Reminder'>): ReactNode {
-  const customerQuery = useGetCustomerQuery(route.params.customerId);
-  return customerQuery.data ? (
-    <ReminderForm customer={customerQuery.data} />
-  ) : (
-    <PendingScreen query={customerQuery} />
+  const { customerId } = route.params;
+  const date = useToday();
+  const customerQuery = useGetCustomerQuery(customerId);
+  const balanceQuery = useGetBalanceAtDateQuery({ customerId, date });
+  if (!customerQuery.data) {
+    return <PendingScreen query={customerQuery} />;
+  }
+  if (balanceQuery.data === undefined) {
+    return <PendingScreen query={balanceQuery} />;
+  }
+  return (
+    <ReminderForm
+      customerName={customerQuery.data.name}
+      balanceMinor={balanceQuery.data}
+      date={date}
+    />
   );
 }
 
-function ReminderForm({ customer }: { customer: Customer }): ReactNode {
+interface ReminderFormProps {
+  customerName: string;
+  /** The balance at the end of `date`. */
+  balanceMinor: number;
+  date: string;
+}
+
+function ReminderForm({
+  customerName,
+  balanceMinor,
+  date,
+}: ReminderFormProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { shareSheet } = useServices();
   const { formatAmount, formatLongDate } = useFormatter();
   const company = useCompany();
-  const today = useToday();
+
   const form = useValidatedForm(createReminderSchema, {
     message: t('reminder.template', {
-      customerName: customer.name,
+      customerName,
       companyName: company.name,
-      amount: formatAmount(customer.balanceMinor),
-      date: formatLongDate(today),
+      amount: formatAmount(balanceMinor),
+      date: formatLongDate(date),
     }),
   });
   const leaveGuard = useLeaveGuard(form.formState.isDirty);
@@ -61,7 +85,7 @@ function ReminderForm({ customer }: { customer: Customer }): ReactNode {
         <ScreenHeader
           isForm
           title={t('reminder.title')}
-          subtitle={customer.name}
+          subtitle={customerName}
         />
       }
       footer={

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AmountLine } from '../../components/AmountLine';
 import { AppText } from '../../components/AppText';
 import { CardSegment } from '../../components/Card';
+import { memoizeRow } from '../../components/memoizeRow';
 import { TableHeader } from '../../components/TableHeader';
 import { Touchable } from '../../components/Touchable';
 import { getBalanceDirection } from '../../domain/effects';
@@ -86,7 +87,7 @@ function Row({
   );
 }
 
-export const BalanceRow = memo(Row);
+export const BalanceRow = memoizeRow(Row);
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },

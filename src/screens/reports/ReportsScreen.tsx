@@ -22,7 +22,7 @@ import type { DeliveryMethod } from '../../hooks/useFileDelivery';
 import { useToday } from '../../hooks/useToday';
 import { useGetStatusReportQuery } from '../../store/api/reports';
 import { SPACING } from '../../theme/metrics';
-import { PendingContent } from '../shared/PendingScreen';
+import { PendingContent } from '../shared/PendingContent';
 import { BalanceColumnHeader, BalanceRow } from './BalanceRow';
 import { StatusCard } from './StatusCard';
 
@@ -45,7 +45,7 @@ export function ReportsScreen(): ReactNode {
         ref={listRef}
         sections={hasCustomers ? [{ data: customers }] : []}
         stickySectionHeadersEnabled
-        windowSize={7}
+        windowSize={5}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <View style={styles.header}>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { SPACING } from '../../theme/metrics';
+import { useIsCompact } from '../../theme/useIsCompact';
 
 interface CustomerIdentityProps {
   name: string;
@@ -17,9 +18,10 @@ export function CustomerIdentity({
   caption,
   children,
 }: CustomerIdentityProps): ReactNode {
+  const isCompact = useIsCompact();
   return (
     <View style={styles.row}>
-      <Avatar name={name} />
+      {!isCompact && <Avatar name={name} />}
       <View style={styles.content}>
         <View style={styles.text}>
           <AppText weight="semiBold" numberOfLines={2}>

@@ -1,30 +1,7 @@
 import type { ReactNode } from 'react';
-import { LoadFailure } from '../../components/LoadFailure';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollScreen } from '../../components/ScrollScreen';
-import {
-  Skeleton,
-  SkeletonBlock,
-  SkeletonRows,
-} from '../../components/Skeleton';
-
-export interface PendingQuery {
-  isError: boolean;
-  refetch(): unknown;
-}
-
-/** The placeholder of content whose query is loading or has failed. */
-export function PendingContent({ query }: { query: PendingQuery }): ReactNode {
-  if (query.isError) {
-    return <LoadFailure onRetry={query.refetch} />;
-  }
-  return (
-    <Skeleton>
-      <SkeletonBlock height={150} />
-      <SkeletonRows rowCount={5} />
-    </Skeleton>
-  );
-}
+import { PendingContent, type PendingQuery } from './PendingContent';
 
 /** The placeholder of a stack screen whose query is loading or has failed. */
 export function PendingScreen({

@@ -5,6 +5,7 @@ import {
   restoreCustomer,
 } from '../../database/customerDeletion';
 import {
+  getBalanceAtDate,
   getCustomer,
   insertCustomer,
   listCustomers,
@@ -19,6 +20,7 @@ import { defineRead, defineWrite, ledgerApi } from './ledgerApi';
 export const {
   useListCustomersQuery,
   useGetCustomerQuery,
+  useGetBalanceAtDateQuery,
   useGetUnpaidSinceDateQuery,
   useListUnpaidSinceDatesQuery,
   useGetCustomerDeletionPreviewQuery,
@@ -31,6 +33,7 @@ export const {
   endpoints: build => ({
     listCustomers: build.query(defineRead(listCustomers)),
     getCustomer: build.query(defineRead(getCustomer)),
+    getBalanceAtDate: build.query(defineRead(getBalanceAtDate)),
     getUnpaidSinceDate: build.query(defineRead(getUnpaidSinceDate)),
     listUnpaidSinceDates: build.query(defineRead(listUnpaidSinceDates)),
     getCustomerDeletionPreview: build.query(

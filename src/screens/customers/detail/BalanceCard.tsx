@@ -18,8 +18,13 @@ import { Touchable } from '../../../components/Touchable';
 import type { ExportFormat } from '../../../domain/fileNames';
 import type { Customer, StatementQuery } from '../../../domain/types';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { useGetUnpaidSinceDateQuery } from '../../../store/api/customers';
+import { useToday } from '../../../hooks/useToday';
+import {
+  useGetBalanceAtDateQuery,
+  useGetUnpaidSinceDateQuery,
+} from '../../../store/api/customers';
 import { FONT_SIZE, SPACING } from '../../../theme/metrics';
+import { useIsCompact } from '../../../theme/useIsCompact';
 
 interface BalanceCardProps {
   customer: Customer;
@@ -35,6 +40,13 @@ export function BalanceCard({
   const navigation = useNavigation();
   const { formatAmount, formatDate } = useFormatter();
   const { data: unpaidSinceDate } = useGetUnpaidSinceDateQuery(id);
+  const today = useToday();
+  // An invoice dated after today counts in the balance, but is not owed yet.
+  const { data: balanceTodayMinor = balanceMinor } = useGetBalanceAtDateQuery({
+    customerId: id,
+    date: today,
+  });
+  const isOwedToday = balanceMinor > 0 && balanceTodayMinor > 0;
   const exportStatement = (format: ExportFormat): void =>
     navigation.navigate('Export', {
       kind: 'statement',
@@ -54,10 +66,10 @@ export function BalanceCard({
         <FittedAmount maximumSize={FONT_SIZE.amount} color="onAccent">
           {formatAmount(balanceMinor)}
         </FittedAmount>
-        {balanceMinor > 0 && (
+        {isOwedToday && (
           <AppText size="caption" color="onAccent">
             {/* The space reserves the line while the date loads. */}
-            {unpaidSinceDate
+            {unpaidSinceDate && unpaidSinceDate <= today
               ? t('customerDetail.unpaidSince', {
                   date: formatDate(unpaidSinceDate),
                 })
@@ -76,7 +88,7 @@ export function BalanceCard({
           label={t('customerDetail.exportPdf')}
           onPress={() => exportStatement('pdf')}
         />
-        {balanceMinor > 0 && (
+        {isOwedToday && (
           <CardAction
             icon={Send}
             label={t('customerDetail.remind')}
@@ -95,9 +107,10 @@ interface CardActionProps {
 }
 
 function CardAction({ icon, label, onPress }: CardActionProps): ReactNode {
+  const isCompact = useIsCompact();
   return (
     <Touchable onPress={onPress} style={styles.action}>
-      <Icon icon={icon} size={18} color="onAccent" />
+      {!isCompact && <Icon icon={icon} size={18} color="onAccent" />}
       <AppText size="label" weight="semiBold" color="onAccent">
         {label}
       </AppText>

@@ -15,7 +15,7 @@ import {
   useDeleteCustomerMutation,
   useGetCustomerDeletionPreviewQuery,
 } from '../../../store/api/customers';
-import { PendingContent } from '../../shared/PendingScreen';
+import { PendingContent } from '../../shared/PendingContent';
 
 function describeDeletion(
   t: TFunction,

@@ -92,7 +92,7 @@ export function StatementTable({
         sections={rows.length > 0 ? [{ data: rows }] : []}
         testID="statement-table"
         stickySectionHeadersEnabled
-        windowSize={7}
+        windowSize={5}
         contentContainerStyle={styles.content}
         ListHeaderComponent={<View style={styles.header}>{children}</View>}
         renderSectionHeader={() => <StatementColumnHeader />}

@@ -1,9 +1,10 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { AppText } from '../../../components/AppText';
 import { CardSegment } from '../../../components/Card';
+import { memoizeRow } from '../../../components/memoizeRow';
 import { TableHeader } from '../../../components/TableHeader';
 import { Touchable } from '../../../components/Touchable';
 import type {
@@ -133,7 +134,7 @@ function Row({
   );
 }
 
-export const StatementTableRow = memo(Row);
+export const StatementTableRow = memoizeRow(Row);
 
 // A row has a debit or a credit, never both, so a long amount may extend into
 // the empty column. A balance that still does not fit moves to the next line.

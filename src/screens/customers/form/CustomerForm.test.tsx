@@ -12,6 +12,7 @@ import {
   selectOption,
 } from '../../../../test/userActions';
 import { deleteCustomer } from '../../../database/customerDeletion';
+import { insertCustomer } from '../../../database/customers';
 import { closeFiscalYear } from '../../../database/yearEnd';
 
 async function startNewCustomer(name = 'Harbor Café') {
@@ -132,6 +133,23 @@ test('an edit returns to the detail with the new name', async () => {
   await pressButton('Save');
 
   expect(screen.getByRole('heading', { name: 'LUNA BISTRO' })).toBeVisible();
+});
+
+test('an imported e-mail list does not block an edit of another field', async () => {
+  await renderLedger({
+    seed: database =>
+      insertCustomer(database, {
+        name: 'Luna Bistro',
+        email: 'a@luna.example; b@luna.example',
+      }),
+  });
+  await openCustomer('Luna Bistro');
+  await pressButton('Edit customer');
+  await fillField('Name', 'Luna Bar');
+
+  await pressButton('Save');
+
+  expect(screen.getByRole('heading', { name: 'Luna Bar' })).toBeVisible();
 });
 
 test('Keep editing returns to the typed text', async () => {

@@ -57,6 +57,7 @@ export function CustomerForm({
           decimalSeparator,
           openYear,
         },
+        initialCustomer.email,
         duplicate,
       ),
     getCustomerFormValues(initialCustomer, openYear),

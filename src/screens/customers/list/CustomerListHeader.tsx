@@ -11,9 +11,9 @@ import type { Totals } from '../../../domain/types';
 import { useCompany } from '../../../hooks/useCompany';
 import { usePreference } from '../../../hooks/usePreference';
 import { SPACING } from '../../../theme/metrics';
+import { TotalsCard } from '../../shared/TotalsCard';
 import { BackupDueNotice, YearEndedNotice } from './CustomerListNotices';
 import { CustomerSearchBar } from './CustomerSearchBar';
-import { TotalsCard } from './TotalsCard';
 
 interface CustomerListHeaderProps {
   totals: Totals | undefined;

@@ -1,8 +1,9 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { BalanceBadge } from '../../../components/BalanceBadge';
 import { CardSegment } from '../../../components/Card';
+import { memoizeRow } from '../../../components/memoizeRow';
 import { Touchable } from '../../../components/Touchable';
 import { getBalanceDirection } from '../../../domain/effects';
 import type { CustomerSummary } from '../../../domain/types';
@@ -11,8 +12,8 @@ import { useToday } from '../../../hooks/useToday';
 import { describeRelativeDate } from '../../../i18n/relativeDate';
 import { CustomerIdentity } from '../../shared/CustomerIdentity';
 
-// The fields are separate props, so a refetch redraws only the rows that changed.
-interface CustomerRowProps extends CustomerSummary {
+interface CustomerRowProps {
+  customer: CustomerSummary;
   /** Replaces the time since the last transaction. */
   unpaidSinceDate?: string;
   isFirst: boolean;
@@ -21,10 +22,7 @@ interface CustomerRowProps extends CustomerSummary {
 }
 
 function Row({
-  id,
-  name,
-  balanceMinor,
-  lastTransactionDate,
+  customer: { id, name, balanceMinor, lastTransactionDate },
   unpaidSinceDate,
   isFirst,
   isLast,
@@ -35,7 +33,7 @@ function Row({
   const today = useToday();
 
   function getCaption(): string {
-    if (unpaidSinceDate) {
+    if (unpaidSinceDate && unpaidSinceDate <= today) {
       return t('customerDetail.unpaidSince', {
         date: formatter.formatDate(unpaidSinceDate),
       });
@@ -65,4 +63,4 @@ function Row({
   );
 }
 
-export const CustomerRow = memo(Row);
+export const CustomerRow = memoizeRow(Row);

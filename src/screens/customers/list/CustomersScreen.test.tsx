@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { importCustomers } from '../../../database/customerImport';
 import { insertTestCustomer } from '../../../../test/createTestDatabase';
 import { restartApp } from '../../../../test/renderApp';
 import { renderLedger } from '../../../../test/renderLedger';
@@ -12,6 +11,7 @@ import {
   selectOption,
   selectTab,
 } from '../../../../test/userActions';
+import { importCustomers } from '../../../database/customerImport';
 
 async function insertCustomers(database) {
   await insertTestCustomer(database, 'Orsa Deli', [

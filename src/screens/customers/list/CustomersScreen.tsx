@@ -5,7 +5,7 @@ import { Screen } from '../../../components/Screen';
 import type { OwedDirection } from '../../../domain/owedAmount';
 import type { CustomerSummary } from '../../../domain/types';
 import { SPACING } from '../../../theme/metrics';
-import { PendingContent } from '../../shared/PendingScreen';
+import { PendingContent } from '../../shared/PendingContent';
 import { ADD_BUTTON_CLEARANCE, AddCustomerButton } from './AddCustomerButton';
 import { CustomerListHeader } from './CustomerListHeader';
 import { NoCustomers, NoMatchingCustomers } from './CustomerListStates';
@@ -29,7 +29,7 @@ export function CustomersScreen(): ReactNode {
   );
   const renderCustomer: ListRenderItem<CustomerSummary> = ({ item, index }) => (
     <CustomerRow
-      {...item}
+      customer={item}
       unpaidSinceDate={unpaidSinceDates?.[item.id]}
       isFirst={index === 0}
       isLast={index === lastIndex}

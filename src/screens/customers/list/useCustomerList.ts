@@ -12,7 +12,7 @@ import {
   useListCustomersQuery,
   useListUnpaidSinceDatesQuery,
 } from '../../../store/api/customers';
-import type { PendingQuery } from '../../shared/PendingScreen';
+import type { PendingQuery } from '../../shared/PendingContent';
 
 interface CustomerListState {
   listQuery: PendingQuery;

@@ -4,21 +4,18 @@ import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { FittedAmount } from '../../../components/FittedAmount';
-import { Icon } from '../../../components/Icon';
-import {
-  SummaryCard,
-  SummaryCardFooter,
-} from '../../../components/SummaryCard';
-import { Touchable } from '../../../components/Touchable';
-import type { OwedDirection } from '../../../domain/owedAmount';
-import type { Totals } from '../../../domain/types';
-import { useFormatter } from '../../../hooks/useFormatter';
-import { ACCENT_OVERLAY_COLOR } from '../../../theme/colors';
-import { FONT_SIZE, RADIUS, SPACING } from '../../../theme/metrics';
-import { useTheme } from '../../../theme/ThemeProvider';
-import { useIsCompact } from '../../../theme/useIsCompact';
+import { AppText } from '../../components/AppText';
+import { FittedAmount } from '../../components/FittedAmount';
+import { Icon } from '../../components/Icon';
+import { SummaryCard, SummaryCardFooter } from '../../components/SummaryCard';
+import { Touchable } from '../../components/Touchable';
+import type { OwedDirection } from '../../domain/owedAmount';
+import type { Totals } from '../../domain/types';
+import { useFormatter } from '../../hooks/useFormatter';
+import { ACCENT_OVERLAY_COLOR } from '../../theme/colors';
+import { FONT_SIZE, RADIUS, SPACING } from '../../theme/metrics';
+import { useTheme } from '../../theme/ThemeProvider';
+import { useIsCompact } from '../../theme/useIsCompact';
 
 interface TotalsCardProps {
   totals: Totals;
