@@ -52,12 +52,14 @@ export function installServiceFaults(): void {
     fileSystem,
     pdfRenderer,
     documentPicker,
+    shareSheet,
   }: Services) => {
     Object.entries({
       keyStore,
       fileSystem,
       pdfRenderer,
       documentPicker,
+      shareSheet,
     }).forEach(([name, service]) => interceptMethods(name, service));
     const openConnection = databaseDriver.open;
     databaseDriver.open = async options => {

@@ -46,6 +46,14 @@ test('backup and restore', async ({ app, page }) => {
   await app.capture('backup-progress');
   await app.setFault(null);
   await app.capture('backup-ready', t('backupExport.readyTitle'));
+  await app.setFault({
+    mode: 'substitute',
+    pattern: 'shareFile',
+    result: 'unknown',
+  });
+  await app.press(t('common.share'));
+  await app.capture('backup-share-question');
+  await app.closeSheet();
   const download = page.waitForEvent('download');
   await app.press(t('common.saveToFiles'));
   const backupBytes = await readFile(await (await download).path());

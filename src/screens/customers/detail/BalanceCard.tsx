@@ -109,7 +109,7 @@ interface CardActionProps {
 function CardAction({ icon, label, onPress }: CardActionProps): ReactNode {
   const isCompact = useIsCompact();
   return (
-    <Touchable onPress={onPress} style={styles.action}>
+    <Touchable aria-label={label} onPress={onPress} style={styles.action}>
       {!isCompact && <Icon icon={icon} size={18} color="onAccent" />}
       <AppText size="label" weight="semiBold" color="onAccent">
         {label}
