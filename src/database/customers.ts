@@ -21,6 +21,12 @@ export const SELECT_CUSTOMER_SUMMARIES_SQL = `
     last_transaction_date AS lastTransactionDate
   FROM customers`;
 
+/** A `customers` row's balance at the end of the date ?1. */
+export const BALANCE_AT_DATE_SQL = `balance_minor - iif(last_transaction_date > ?1, (
+  SELECT sum(effect_minor) FROM transactions
+  WHERE customer_key = customers.customer_key AND date > ?1
+), 0)`;
+
 function selectCustomerByKey(
   context: SqlContext,
   customerKey: number,
@@ -61,17 +67,14 @@ export function getBalanceAtDate(
   { customerId, date }: { customerId: string; date: string },
 ): Promise<number> {
   return database.read(async context => {
-    const { customerKey, balanceMinor } = await selectCustomerAccount(
+    const { customerKey } = await selectCustomerAccount(context, customerId);
+    const { balanceMinor } = await selectRow<{ balanceMinor: number }>(
       context,
-      customerId,
+      `SELECT ${BALANCE_AT_DATE_SQL} AS balanceMinor
+      FROM customers WHERE customer_key = ?2`,
+      [date, customerKey],
     );
-    const { laterMinor } = await selectRow<{ laterMinor: number }>(
-      context,
-      `SELECT coalesce(sum(effect_minor), 0) AS laterMinor
-      FROM transactions WHERE customer_key = ? AND date > ?`,
-      [customerKey, date],
-    );
-    return balanceMinor - laterMinor;
+    return balanceMinor;
   });
 }
 

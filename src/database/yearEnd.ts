@@ -6,6 +6,7 @@ import type {
   YearEndPreview,
 } from '../domain/types';
 import { selectCompany } from './company';
+import { BALANCE_AT_DATE_SQL } from './customers';
 import type { Database, SqlContext } from './database';
 import { buildBatchIdSql, selectRow } from './sql';
 import { writeLedger } from './writeLedger';
@@ -15,10 +16,7 @@ import { writeLedger } from './writeLedger';
  * Later rows exist only while a year is reopened.
  */
 const CARRIED_BALANCES_SQL = `(
-  SELECT customer_key, deleted, balance_minor - iif(last_transaction_date > ?1, (
-    SELECT sum(effect_minor) FROM transactions
-    WHERE customer_key = customers.customer_key AND date > ?1
-  ), 0) AS carried_minor
+  SELECT customer_key, deleted, ${BALANCE_AT_DATE_SQL} AS carried_minor
   FROM customers WHERE carried_minor <> 0
 )`;
 
