@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { RADIUS } from '../theme/metrics';
-import { useTheme } from '../theme/ThemeProvider';
 import { AppText } from './AppText';
+import { TintedCircle } from './TintedCircle';
 
 /** Two initials for a script with letter case, one for any other (Arabic letters would join). */
 function getInitials(name: string): string {
@@ -14,12 +12,8 @@ function getInitials(name: string): string {
 }
 
 export function Avatar({ name }: { name: string }): ReactNode {
-  const { colors } = useTheme();
   return (
-    <View
-      aria-hidden
-      style={[styles.circle, { backgroundColor: colors.accentBackground }]}
-    >
+    <TintedCircle tone="accent">
       <AppText
         size="label"
         weight="bold"
@@ -28,16 +22,6 @@ export function Avatar({ name }: { name: string }): ReactNode {
       >
         {getInitials(name)}
       </AppText>
-    </View>
+    </TintedCircle>
   );
 }
-
-const styles = StyleSheet.create({
-  circle: {
-    width: 40,
-    height: 40,
-    borderRadius: RADIUS.pill,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-});
