@@ -95,6 +95,17 @@ test('a share without a reported result counts once the user confirms it', async
   ).toBeVisible();
 });
 
+test('an unconfirmed share does not undo an earlier save', async () => {
+  const { shareSheet } = await openExport();
+  await submitPasswords();
+  await pressButton('Save to files');
+  jest.spyOn(shareSheet, 'shareFile').mockResolvedValueOnce('unknown');
+
+  await pressButton('Share');
+
+  expect(screen.getByRole('heading', { name: 'Backup saved' })).toBeVisible();
+});
+
 test('a full disk gives a message and keeps the password', async () => {
   const { fileSystem } = await openExport();
   jest

@@ -29,6 +29,9 @@ export function BackupReady({ backup }: { backup: CreatedBackup }): ReactNode {
   const [recordBackup] = useRecordBackupMutation();
   const leaveGuard = useLeaveGuard(!isDelivered);
   const resultAction = useAsyncAction(async (newResult: DeliveryResult) => {
+    if (newResult === 'unknown' && isDelivered) {
+      return;
+    }
     setResult(newResult);
     if (newResult !== 'unknown') {
       await recordBackup(backup.marker).unwrap();
